@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createDevReceiptDependencies(): object {
+  return {};
+}

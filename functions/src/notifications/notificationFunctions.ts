@@ -1,0 +1,6 @@
+// SCAFFOLD
+export type NotificationDependencies = object;
+
+export function createNotificationFunctions(..._dependencies: object[]): object {
+  return {};
+}

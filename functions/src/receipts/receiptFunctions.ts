@@ -1,0 +1,6 @@
+// SCAFFOLD
+export type ReceiptDependencies = object;
+
+export function createReceiptFunctions(..._dependencies: object[]): object {
+  return {};
+}
