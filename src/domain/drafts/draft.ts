@@ -8,6 +8,7 @@ import { type Language, LANGUAGES } from '../settings/settings';
 
 export const MIN_DRAFT_TEXT_LENGTH = 3;
 export const MAX_DRAFT_TEXT_LENGTH = 500;
+export const MAX_DRAFTS_PER_MINUTE = 30;
 
 export const draftRequestSchema = z.object({
   text: z.string().trim().min(MIN_DRAFT_TEXT_LENGTH).max(MAX_DRAFT_TEXT_LENGTH),
