@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import type { Completion } from '../../src/domain/items/completion';
+import { type Completion, completionSchema } from '../../src/domain/items/completion';
 import {
   type OneTimeReminder,
   reminderSchema,
@@ -73,7 +73,9 @@ export function buildCompletion(
 ): Completion {
   const doneDate = overrides.doneDate ?? TODAY;
   const doneAt = Date.parse(`${doneDate}T11:00:00Z`);
-  return { ...buildMetadata(), doneAt, doneDate, note: null, ...overrides };
+  const { reminderId } = overrides;
+  const defaults = { ...buildMetadata(), reminderId, doneAt, doneDate, note: null };
+  return { ...completionSchema.parse(defaults), ...overrides };
 }
 
 export function buildSettings(overrides: Partial<Settings> = {}): Settings {

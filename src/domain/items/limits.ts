@@ -5,6 +5,7 @@ export const MAX_COMPLETION_NOTE_LENGTH = 200;
 export const MAX_INTERVAL_DAYS = 3650;
 export const MAX_PRICE_AMOUNT = 999_999_999;
 export const MAX_ITEM_COUNT = 10_000;
+export const MAX_DONE_ENTRY_COUNT = 5;
 
 /** Fifty years in each unit. */
 export const MAX_WARRANTY_LENGTH = { days: 18_250, months: 600, years: 50 } as const;

@@ -38,6 +38,13 @@ const snoozeSchema = z.object({
   lastDoneAt: calendarDateSchema.nullable(),
 });
 
+const doneEntrySchema = z.object({
+  /** Null for a date that was entered in the form or imported. */
+  completionId: z.string().nullable(),
+  doneDate: calendarDateSchema,
+  occurrenceDate: calendarDateSchema.nullable(),
+});
+
 const reminderStateFields = {
   ...recordMetadataSchema.shape,
   type: z.literal('reminder'),
@@ -46,6 +53,8 @@ const reminderStateFields = {
   /** Occurrences of `calendarRule` up to and including this date are done or skipped. */
   completedThrough: calendarDateSchema.nullable().default(null),
   snooze: snoozeSchema.nullable().default(null),
+  /** The latest done dates, oldest first. `lastDoneAt` falls back through them on Undo. */
+  doneEntries: z.array(doneEntrySchema).default([]),
 };
 
 export const reminderSchema = z.discriminatedUnion('kind', [
@@ -59,3 +68,4 @@ export type ReminderKind = Reminder['kind'];
 export type RepeatingReminder = Extract<Reminder, { kind: 'repeating' }>;
 export type OneTimeReminder = Extract<Reminder, { kind: 'oneTime' }>;
 export type Snooze = z.infer<typeof snoozeSchema>;
+export type DoneEntry = z.infer<typeof doneEntrySchema>;

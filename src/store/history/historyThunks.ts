@@ -1,0 +1,110 @@
+import differenceBy from 'lodash/differenceBy';
+import keyBy from 'lodash/keyBy';
+import { type Completion, sortCompletions } from '../../domain/items/completion';
+import { isCompletion } from '../../domain/records/syncedRecord';
+import { applyOps } from '../../sync/applyOps';
+import type { CompletionPageQuery } from '../../types/sync';
+import { selectItemById } from '../items/itemSelectors';
+import { selectIsOnline } from '../network/networkSlice';
+import { applyServerUpdate } from '../records/applyServerUpdate';
+import { selectPendingOps, selectServerRecords } from '../records/recordsSlice';
+import { selectUserId } from '../session/sessionSlice';
+import type { AppThunk, RootState } from '../types';
+import { selectCachedCompletions } from './historySelectors';
+import { historyRequestChanged, selectHistoryRequests } from './historySlice';
+
+const HISTORY_PAGE_SIZE = 20;
+
+function requireOnlineUserId(state: RootState): string {
+  const userId = selectUserId(state);
+  const isOnline = selectIsOnline(state);
+  if (userId === null || !isOnline) {
+    throw new Error(`cannot read completions with userId ${userId} and isOnline ${isOnline}`);
+  }
+  return userId;
+}
+
+/** Fetches a page that replaces `replacedCompletions` in the cache. */
+function loadPage(
+  pageQuery: CompletionPageQuery,
+  replacedCompletions: Completion[],
+): AppThunk<Promise<void>> {
+  const { reminderId, pageSize } = pageQuery;
+  return async (dispatch, getState, { remoteStore }) => {
+    dispatch(historyRequestChanged({ reminderId, status: 'loading' }));
+    try {
+      const userId = requireOnlineUserId(getState());
+      // One extra completion shows whether a next page exists.
+      const fetched = await remoteStore.fetchCompletionPage(userId, {
+        ...pageQuery,
+        pageSize: pageSize + 1,
+      });
+      const records = fetched.slice(0, pageSize);
+      const evictedRecordIds = differenceBy(replacedCompletions, records, 'id').map(({ id }) => id);
+      await dispatch(applyServerUpdate(userId, { records, evictedRecordIds }));
+      const nextPageAfter = fetched.length > pageSize ? (records.at(-1) ?? null) : null;
+      dispatch(historyRequestChanged({ reminderId, status: 'ready', nextPageAfter }));
+    } catch {
+      dispatch(historyRequestChanged({ reminderId, status: 'error' }));
+    }
+  };
+}
+
+/**
+ * Loads the first page of a reminder's history, or as much as is already cached, and reloads it
+ * whenever another phone changes it. Never rejects: a failure shows in `selectHistory`.
+ */
+export function loadCompletions(reminderId: string): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const cachedCompletions = selectCachedCompletions(getState(), reminderId);
+    const pageSize = Math.max(HISTORY_PAGE_SIZE, cachedCompletions.length);
+    return dispatch(loadPage({ reminderId, pageSize, after: null }, cachedCompletions));
+  };
+}
+
+/** Loads the next page, if there is one and no load is running. Never rejects. */
+export function loadMoreCompletions(reminderId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const request = selectHistoryRequests(getState())[reminderId];
+    if (request?.nextPageAfter && request.status !== 'loading') {
+      const pageQuery = { reminderId, pageSize: HISTORY_PAGE_SIZE, after: request.nextPageAfter };
+      await dispatch(loadPage(pageQuery, []));
+    }
+  };
+}
+
+/** Reloads the histories of those `reminderIds` that were viewed in this session. */
+export function reloadViewedHistories(reminderIds: string[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const requests = selectHistoryRequests(getState());
+    const viewedIds = reminderIds.filter(id => requests[id] && selectItemById(getState(), id));
+    await Promise.all(viewedIds.map(id => dispatch(loadCompletions(id))));
+  };
+}
+
+export function reloadFailedHistories(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const requests = selectHistoryRequests(getState());
+    const failedIds = Object.keys(requests).filter(id => requests[id]?.status === 'error');
+    return dispatch(reloadViewedHistories(failedIds));
+  };
+}
+
+/** Returns the history of every reminder, newest first, with pending changes. Rejects offline. */
+export function fetchAllCompletions(): AppThunk<Promise<Completion[]>> {
+  return async (_dispatch, getState, { remoteStore }) => {
+    // Taken before the fetch: an op that is acknowledged meanwhile may be missing from its result.
+    const state = getState();
+    const fetched = keyBy(await remoteStore.fetchAllCompletions(requireOnlineUserId(state)), 'id');
+    const serverRecords = selectServerRecords(state);
+    const pendingRecords = applyOps(
+      selectPendingOps(state),
+      id => fetched[id] ?? serverRecords[id],
+    );
+    return sortCompletions(
+      Object.values({ ...fetched, ...pendingRecords })
+        .filter(isCompletion)
+        .filter(completion => selectItemById(state, completion.reminderId)),
+    );
+  };
+}

@@ -1,0 +1,61 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import type { Item } from '../../domain/items/item';
+import { isItem } from '../../domain/records/syncedRecord';
+import { selectIsOnline } from '../network/networkSlice';
+import {
+  selectPendingRecords,
+  selectRecordById,
+  selectServerRecords,
+} from '../records/recordsSlice';
+import { selectSyncState } from '../sync/syncSlice';
+import type { RootState } from '../types';
+
+export type ListStatus = 'loading' | 'ready' | 'error';
+
+function hasSameItems(firstItems: Item[], secondItems: Item[]): boolean {
+  return (
+    firstItems.length === secondItems.length &&
+    firstItems.every((item, index) => item === secondItems[index])
+  );
+}
+
+const selectServerItems = createSelector([selectServerRecords], records =>
+  Object.values(records).filter(isItem),
+);
+
+/**
+ * Every reminder and warranty, in no particular order. An unchanged item keeps its identity, and so
+ * does the array while no item changes.
+ */
+export const selectItems: (state: RootState) => Item[] = createSelector(
+  [selectServerItems, selectServerRecords, selectPendingRecords],
+  (serverItems, serverRecords, pendingRecords) => {
+    const createdRecords = Object.values(pendingRecords).filter(
+      record => !serverRecords[record.id],
+    );
+    return serverItems
+      .map(item => pendingRecords[item.id] ?? item)
+      .concat(createdRecords)
+      .filter(isItem);
+  },
+  { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameItems } },
+);
+
+/** Returns undefined for an unknown or deleted item. */
+export function selectItemById(state: RootState, id: string): Item | undefined {
+  const record = selectRecordById(state, id);
+  return isItem(record) ? record : undefined;
+}
+
+/**
+ * `ready` once there is a list to show, cached or received. Before that it is `loading`, or `error`
+ * while the server cannot answer; `retrySync` asks again.
+ */
+export function selectListStatus(state: RootState): ListStatus {
+  const { cursors, subscriptionStatus } = selectSyncState(state);
+  const hasServerAnswered = cursors.reminder !== undefined && cursors.warranty !== undefined;
+  if (hasServerAnswered || selectItems(state).length > 0) {
+    return 'ready';
+  }
+  return subscriptionStatus === 'failed' || !selectIsOnline(state) ? 'error' : 'loading';
+}

@@ -1,0 +1,37 @@
+import isEmpty from 'lodash/isEmpty';
+import { getChangedFields, pickFieldGroups } from '../../domain/items/changedFields';
+import { createSettingsRecord, SETTINGS_ID } from '../../domain/records/syncedRecord';
+import { type Settings, settingsSchema } from '../../domain/settings/settings';
+import { buildCreateOp, buildUpdateOp } from '../../sync/pendingOp';
+import { enqueueOps } from '../records/enqueueOps';
+import { selectRecordById } from '../records/recordsSlice';
+import type { AppThunk } from '../types';
+import { selectLanguage, selectSettings } from './settingsSelectors';
+
+/** Saves `changes`. To choose a language, pass `isLanguageChosen: true` with it. */
+export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
+  return enqueueOps(({ state, userId, now }) => {
+    const settings = selectSettings(state);
+    const knownRecord = selectRecordById(state, SETTINGS_ID);
+    const record = knownRecord ?? createSettingsRecord(settings, userId, now);
+    const fields = pickFieldGroups(
+      settingsSchema.parse({ ...settings, ...changes }),
+      Object.keys(changes),
+    );
+    return [
+      // A create never replaces a record, so these defaults cannot overwrite the account's settings.
+      ...(knownRecord ? [] : [buildCreateOp(record)]),
+      ...(isEmpty(fields) ? [] : [buildUpdateOp(record, fields, now)]),
+    ];
+  });
+}
+
+/** Creates the settings if absent, and saves the zone and language that the server should use. */
+export function saveDeviceLocale(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => {
+    const state = getState();
+    const settings = selectSettings(state);
+    const locale = { language: selectLanguage(state), timezone: state.deviceLocale.timezone };
+    return dispatch(updateSettings(getChangedFields(settings, { ...settings, ...locale })));
+  };
+}

@@ -1,0 +1,75 @@
+import type { SeedData } from '../../dev/seedRecords';
+import { createSettingsRecord } from '../../src/domain/records/syncedRecord';
+import type { User } from '../../src/domain/records/user';
+import { clockTicked } from '../../src/store/clock/clockSlice';
+import { createAppStore } from '../../src/store/createAppStore';
+import { watchDeviceEvents } from '../../src/store/device/watchDevice';
+import { selectServerRecords } from '../../src/store/records/recordsSlice';
+import { restoreSession, startSession } from '../../src/store/session/sessionThunks';
+import { flushPendingOps } from '../../src/store/sync/flushPendingOps';
+import type { Services } from '../../src/types/services';
+import { NOW, TEST_USER_ID } from './builders';
+import { createTestServices } from './createTestServices';
+import { createMemoryNetwork } from './memoryNetwork';
+import { createMemoryRemoteStore } from './memoryRemoteStore';
+import { createMemoryServer } from './memoryServer';
+import { createMemoryStorage } from './memoryStorage';
+import { waitForState } from './waitForState';
+
+export const TEST_USER: User = {
+  id: TEST_USER_ID,
+  email: 'test@example.com',
+  authProvider: 'email',
+};
+
+export interface TestStoreOptions<Overrides = Partial<Services>> extends SeedData {
+  /** When false, the phone goes offline after it has received the items and settings. */
+  isOnline?: boolean;
+  isSignedIn?: boolean;
+  /** Replaces single services. */
+  services?: Overrides;
+}
+
+/**
+ * Returns the real store over in-memory services, signed in as `TEST_USER` at `NOW`, with the list
+ * ready and no PendingOp. `completions` are on the server until `loadCompletions` fetches them.
+ */
+export async function createTestStore<Overrides extends Partial<Services> = object>(
+  options: TestStoreOptions<Overrides> = {},
+) {
+  const { items = [], completions = [], settings, isOnline = true, isSignedIn = true } = options;
+  const server = createMemoryServer();
+  server.writeRecords([...items, ...completions]);
+  server.writeRecords(settings ? [createSettingsRecord(settings, TEST_USER_ID, NOW)] : []);
+
+  const defaultServices = {
+    ...createTestServices(),
+    storage: createMemoryStorage(),
+    network: createMemoryNetwork(),
+    remoteStore: createMemoryRemoteStore(server),
+  };
+  const { device, network, remoteStore } = defaultServices;
+  const services = Object.assign(defaultServices, options.services);
+  const store = createAppStore(services);
+
+  function setOnline(value: boolean) {
+    remoteStore.setReachable(value);
+    network.setOnline(value);
+  }
+
+  function setNow(now: number) {
+    device.now = now;
+    store.dispatch(clockTicked(now));
+  }
+
+  store.dispatch(watchDeviceEvents());
+  await store.dispatch(restoreSession());
+  if (isSignedIn) {
+    await store.dispatch(startSession(TEST_USER));
+    await waitForState(store, state => selectServerRecords(state)[TEST_USER_ID]);
+    await store.dispatch(flushPendingOps());
+  }
+  setOnline(isOnline);
+
+  return { store, services, server, setOnline, setNow, triggerForeground: device.emitForeground };
+}
