@@ -7,24 +7,10 @@ import {
   type RecordsById,
   type SyncedRecord,
 } from '../domain/records/syncedRecord';
-import { getNextTimestamp, mergeRecord } from './mergeRecord';
+import { createTombstone, getNextTimestamp, mergeRecord } from './mergeRecord';
 import type { Op } from './pendingOp';
 
 type RecordReader = (id: string) => SyncedRecord | undefined;
-
-function createTombstone(record: SyncedRecord, timestamp: number): SyncedRecord {
-  const { type, id, userId, createdAt } = record;
-  return {
-    type,
-    id,
-    userId,
-    createdAt,
-    updatedAt: getNextTimestamp(record, timestamp),
-    fieldUpdatedAt: {},
-    deleted: true,
-    ...(isCompletion(record) && { reminderId: record.reminderId }),
-  };
-}
 
 function mergeReminder(
   reminder: Reminder,

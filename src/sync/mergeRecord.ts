@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 import pickBy from 'lodash/pickBy';
-import type { SyncedRecord } from '../domain/records/syncedRecord';
+import { isCompletion, type SyncedRecord } from '../domain/records/syncedRecord';
 
 /** Returns the later of `now` and `updatedAt` + 1, so that a wrong clock cannot lock `record`. */
 export function getNextTimestamp(record: SyncedRecord, now: number): number {
@@ -29,4 +29,19 @@ export function mergeRecord<Merged extends SyncedRecord>(
   return isEqual(merged, record)
     ? record
     : { ...merged, updatedAt: getNextTimestamp(record, timestamp) };
+}
+
+/** Returns what remains of `record` after its deletion. */
+export function createTombstone(record: SyncedRecord, timestamp: number): SyncedRecord {
+  const { type, id, userId, createdAt } = record;
+  return {
+    type,
+    id,
+    userId,
+    createdAt,
+    updatedAt: getNextTimestamp(record, timestamp),
+    fieldUpdatedAt: {},
+    deleted: true,
+    ...(isCompletion(record) && { reminderId: record.reminderId }),
+  };
 }
