@@ -18,6 +18,9 @@ export const draftRequestSchema = z.object({
   deviceDate: z.iso.datetime({ offset: true }),
 });
 
+/** `HH:mm`, in the device's local time. */
+export const dueTimeSchema = z.iso.time({ precision: -1 });
+
 const reminderDraftSchema = z.object({
   type: z.literal('reminder'),
   fields: z
@@ -28,7 +31,7 @@ const reminderDraftSchema = z.object({
       calendarRule: calendarRuleSchema,
       lastDoneAt: calendarDateSchema,
       dueDate: calendarDateSchema,
-      dueTime: z.iso.time({ precision: -1 }),
+      dueTime: dueTimeSchema,
     })
     .partial(),
   missing: z.array(z.enum(['name', 'intervalDays', 'dueDate'])),

@@ -1,0 +1,23 @@
+import moment, { type Moment } from 'moment';
+import { CALENDAR_DATE_FORMAT, type CalendarDate } from '../../../src/domain/dates/calendarDate';
+
+interface DateTime {
+  date: CalendarDate;
+  /** `HH:mm`. */
+  time: string;
+}
+
+export interface DeviceTime extends DateTime {
+  /** The device's local date and time as a UTC moment, comparable with `parseCalendarDate`. */
+  wallClock: Moment;
+}
+
+export function formatDateTime(wallClock: Moment): DateTime {
+  return { date: wallClock.format(CALENDAR_DATE_FORMAT), time: wallClock.format('HH:mm') };
+}
+
+/** Reads `deviceDate` in its own UTC offset, whatever the server's time zone. */
+export function parseDeviceTime(deviceDate: string): DeviceTime {
+  const wallClock = moment.parseZone(deviceDate).utc(true);
+  return { ...formatDateTime(wallClock), wallClock };
+}

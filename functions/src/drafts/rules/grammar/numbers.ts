@@ -1,0 +1,36 @@
+import { isFollowedBy, isNumeric } from '../tokens/token';
+import type { TokenCursor } from '../tokens/TokenCursor';
+
+/** "25", "1,5", "twenty-five", "sto dvadeset". */
+export function parseNumber(cursor: TokenCursor): number | undefined {
+  const number = cursor.read('number');
+  if (number === undefined || number < 20 || isNumeric(cursor.previous)) {
+    return number;
+  }
+  const remainder = cursor.attempt(() => {
+    const value = isNumeric(cursor.current) ? undefined : parseNumber(cursor);
+    return value !== undefined && value < (number === 100 ? 100 : 10) ? value : undefined;
+  });
+  return number + (remainder ?? 0);
+}
+
+function parseDigitOrdinal(cursor: TokenCursor): number | undefined {
+  const digits = cursor.match(/^\d{1,2}$/);
+  if (!digits) {
+    return undefined;
+  }
+  const hasDot = cursor.text.language === 'sr' && isFollowedBy(cursor.previous, '.');
+  const hasSuffix = !cursor.previous?.separator.includes(' ') && cursor.accept('ordinalSuffix');
+  return hasDot || hasSuffix ? Number(digits[0]) : undefined;
+}
+
+function parseWordOrdinal(cursor: TokenCursor): number | undefined {
+  const tens = isNumeric(cursor.current) ? 0 : (cursor.read('number') ?? 0);
+  const ordinal = cursor.read('ordinal');
+  return ordinal !== undefined && tens % 10 === 0 ? tens + ordinal : undefined;
+}
+
+/** "3rd", "15.", "28-og", "twenty-first", "dvadeset prvog". */
+export function parseOrdinal(cursor: TokenCursor): number | undefined {
+  return cursor.attempt(parseDigitOrdinal, parseWordOrdinal);
+}

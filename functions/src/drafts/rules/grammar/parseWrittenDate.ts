@@ -1,0 +1,100 @@
+import { strict as englishDateParser } from 'chrono-node/en';
+import { type DateExpression, UNDETERMINED_DATE } from '../dateExpression';
+import { isFollowedBy } from '../tokens/token';
+import type { TokenCursor } from '../tokens/TokenCursor';
+import { hasDateCue, parsePeriodOffset, parseYear, expandYear } from './dateParts';
+import { parseOrdinal } from './numbers';
+
+/** Mid-2028, so that chrono-node accepts 29 February. `resolveDate` chooses the actual year. */
+const LEAP_YEAR_REFERENCE = new Date(2028, 6, 1);
+
+function parseDayNumber(cursor: TokenCursor): number | undefined {
+  return parseOrdinal(cursor) ?? (Number(cursor.match(/^\d{1,2}$/)?.[0]) || undefined);
+}
+
+/** A day number that is not the start of a quantity or a time: "May 3", not "May 3 pm". */
+function parseTrailingDay(cursor: TokenCursor): number | undefined {
+  const day = cursor.isAtClauseStart ? undefined : parseDayNumber(cursor);
+  const isHour = cursor.match(/^[ap]\.?m$/) !== undefined;
+  return isHour || (cursor.isBeforeUnit && !cursor.isAt('currency', 'preposition'))
+    ? undefined
+    : day;
+}
+
+/** Moves over "March 14" or "March the 14th". */
+function skipMonthAndDay(cursor: TokenCursor): true | undefined {
+  if (!cursor.read('month')) {
+    return undefined;
+  }
+  cursor.accept('article');
+  return parseTrailingDay(cursor) ? true : undefined;
+}
+
+/** Moves over "14 March" or "first of June". In "iPhone 15 Jan 12", 15 is not the day. */
+function skipDayAndMonth(cursor: TokenCursor): true | undefined {
+  const hasCue = hasDateCue(cursor);
+  if (!parseDayNumber(cursor) || cursor.isAtClauseStart) {
+    return undefined;
+  }
+  const isCertain = hasCue || cursor.isAfter('ordinalSuffix');
+  cursor.accept('of');
+  return cursor.read('month') && (isCertain || !cursor.attempt(parseTrailingDay))
+    ? true
+    : undefined;
+}
+
+/** chrono-node gets only the date's own words, since it reads nearby numbers as years or times. */
+function parseEnglishDate(cursor: TokenCursor): DateExpression | undefined {
+  const startIndex = cursor.index;
+  if (!cursor.attempt(skipMonthAndDay, skipDayAndMonth)) {
+    return undefined;
+  }
+  const phrase = cursor.text.tokens
+    .slice(startIndex, cursor.index)
+    .filter(token => !token.tags.includes('article'))
+    .map(token => (token.month ? `${token.folded.slice(0, 3)} ` : token.text + token.separator))
+    .join('');
+  const components = englishDateParser.parse(phrase, LEAP_YEAR_REFERENCE)[0]?.start;
+  const day = components?.isCertain('day') && components.get('day');
+  const month = components?.get('month');
+  if (!day || !month) {
+    return UNDETERMINED_DATE;
+  }
+  const shortYear = cursor.previous?.month && cursor.attempt(parseShortYear);
+  return { kind: 'dayOfYear', day, month, year: shortYear };
+}
+
+/** The "26" of "12 Jan 26". */
+function parseShortYear(cursor: TokenCursor): number | undefined {
+  const year = parseTrailingDay(cursor);
+  return year && year >= 20 && year < 50 ? expandYear(year) : undefined;
+}
+
+/** "15. marta", "prvog novembra", "2 maja". Not "u 5 Maja dolazi" or "iPhone 15 nov". */
+function parseSerbianDate(cursor: TokenCursor): DateExpression | undefined {
+  const hasCue = hasDateCue(cursor);
+  const followsTimePrefix = cursor.isAfter('at');
+  const ordinal = parseOrdinal(cursor);
+  const day = ordinal ?? parseDayNumber(cursor);
+  const isDoubtful = followsTimePrefix || (cursor.isAt('ambiguous') && !hasCue);
+  const month = isFollowedBy(cursor.previous, ',') ? undefined : cursor.read('month');
+  if (!day || !month) {
+    return undefined;
+  }
+  const year = cursor.attempt(parseYear);
+  const isDate = ordinal || year || !isDoubtful || cursor.isAt('at');
+  return isDate ? { kind: 'dayOfYear', day, month, year } : undefined;
+}
+
+/** A date with a month name and an optional year. */
+export function parseWrittenDate(cursor: TokenCursor): DateExpression | undefined {
+  const date = cursor.text.language === 'en' ? parseEnglishDate(cursor) : parseSerbianDate(cursor);
+  if (date?.kind !== 'dayOfYear' || date.year) {
+    return date;
+  }
+  return {
+    ...date,
+    year: cursor.attempt(parseYear),
+    yearOffset: parsePeriodOffset(cursor, 'years'),
+  };
+}

@@ -1,0 +1,44 @@
+import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
+import type { CalendarRule } from '../../../../../src/domain/items/calendarRule';
+import { type DateExpression, resolveDate } from '../dateExpression';
+import { convertToDays, type Duration } from '../duration';
+import type { Frequency } from '../grammar/frequencies';
+import { parseDate } from '../grammar/parseDate';
+import { consumePhrase, findPhrases } from '../tokens/phrases';
+import { getClauseBefore } from '../tokens/segments';
+import { consumeTagged, hasTag, type TokenizedText } from '../tokens/token';
+
+function getRuleInterval(period: Duration): Omit<CalendarRule, 'startDate'> | undefined {
+  if (period.unit === 'months' || period.unit === 'years') {
+    return { interval: period.amount, unit: period.unit };
+  }
+  const weekCount = convertToDays(period) / 7;
+  return Number.isInteger(weekCount) ? { interval: weekCount, unit: 'weeks' } : undefined;
+}
+
+/** Consumes "on 5 March" or "starting Monday". An end date, "until June 5", stays in the name. */
+function extractStartDate(text: TokenizedText): DateExpression | undefined {
+  const date = findPhrases(text, parseDate).find(
+    ({ value, tokens }) => value.kind === 'dayOfMonth' || !hasTag(tokens[0], 'expiry'),
+  );
+  if (date) {
+    consumeTagged(getClauseBefore(text.tokens, date.startIndex).slice(-2), 'start');
+  }
+  return consumePhrase(date);
+}
+
+/** Returns the fixed dates of a repetition that names a day: "every Tuesday", "svakog 1. u mesecu". */
+export function extractCalendarRule(
+  text: TokenizedText,
+  { period, anchor }: Frequency,
+  today: CalendarDate,
+): CalendarRule | undefined {
+  const statedStartDate = resolveDate(extractStartDate(text), today, 'future');
+  // Only a rule that starts on a 31st falls on the last day of every month.
+  const isMonthEnd = anchor?.kind === 'dayOfMonth' && anchor.day === 'last';
+  const startDate = anchor
+    ? resolveDate(isMonthEnd ? { ...anchor, day: 31 } : anchor, statedStartDate ?? today, 'future')
+    : statedStartDate;
+  const interval = period && getRuleInterval(period);
+  return interval && startDate ? { ...interval, startDate } : undefined;
+}

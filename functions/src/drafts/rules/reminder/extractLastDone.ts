@@ -1,0 +1,85 @@
+import takeRightWhile from 'lodash/takeRightWhile';
+import takeWhile from 'lodash/takeWhile';
+import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
+import { type DateExpression, isFutureDate, isPastDate } from '../dateExpression';
+import { parseDate } from '../grammar/parseDate';
+import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
+import { getClauseAfter, getClauseBefore } from '../tokens/segments';
+import {
+  consumeTokens,
+  containsTag,
+  hasTag,
+  isPlainWord,
+  type Token,
+  type TokenizedText,
+} from '../tokens/token';
+import { getLexicon } from '../vocabulary/Lexicon';
+
+type DatePhrase = Phrase<DateExpression>;
+
+function isPastTense({ language }: TokenizedText, token: Token): boolean {
+  const { pastTensePattern } = getLexicon(language).vocabulary;
+  return (
+    hasTag(token, 'pastTense', 'acquisition', 'purchase') ||
+    (isPlainWord(token) && pastTensePattern.test(token.folded))
+  );
+}
+
+/** Returns the words before `date`, back to the start of its clause or to the frequency phrase. */
+function getIntroduction({ tokens }: TokenizedText, date: DatePhrase): Token[] {
+  return takeRightWhile(getClauseBefore(tokens, date.startIndex), token => !token.isConsumed);
+}
+
+/** True after "last done" or "zadnji put", but not after "last bus" or "poslednji rok". */
+function hasExplicitMarker(text: TokenizedText, date: DatePhrase): boolean {
+  return getIntroduction(text, date).some((token, index, introduction) => {
+    const nextToken = introduction[index + 1];
+    const isComplete = token.folded.includes(' ') || !nextToken || isPastTense(text, nextToken);
+    return hasTag(token, 'lastDone') && isComplete;
+  });
+}
+
+function isCompletionDate(text: TokenizedText, date: DatePhrase, today: CalendarDate): boolean {
+  const words = [...getIntroduction(text, date), ...date.tokens];
+  if (containsTag(words, 'start')) {
+    return false;
+  }
+  const [nextToken] = getClauseAfter(text.tokens, date.endIndex - 1);
+  return (
+    isPastDate(date.value, today) ||
+    containsTag(words, 'lastDone') ||
+    [...words, nextToken].some(token => token && isPastTense(text, token))
+  );
+}
+
+/** Consumes the clause around `date` if the task is named before it, else only its marker. */
+function consumeContext(text: TokenizedText, date: DatePhrase): void {
+  const { tokens } = text;
+  const introduction = getIntroduction(text, date);
+  const precedingTokens = tokens.slice(0, date.startIndex - introduction.length);
+  if (precedingTokens.some(isPlainWord)) {
+    const rest = takeWhile(getClauseAfter(tokens, date.endIndex - 1), token => !token.isConsumed);
+    consumeTokens([...introduction, ...rest]);
+    return;
+  }
+  const markerIndex = introduction.findIndex(token => hasTag(token, 'lastDone'));
+  const marker = markerIndex < 0 ? [] : introduction.slice(markerIndex);
+  consumeTokens(takeWhile(marker, token => hasTag(token, 'lastDone') || isPastTense(text, token)));
+}
+
+/** Consumes the date of the last completion. Unless `isRepeating`, it needs an explicit marker. */
+export function extractLastDone(
+  text: TokenizedText,
+  today: CalendarDate,
+  isRepeating: boolean,
+): DateExpression | undefined {
+  const lastDone = findPhrases(text, parseDate).find(
+    date =>
+      (hasExplicitMarker(text, date) || (isRepeating && isCompletionDate(text, date, today))) &&
+      !isFutureDate(date.value, today),
+  );
+  if (lastDone) {
+    consumeContext(text, lastDone);
+  }
+  return consumePhrase(lastDone);
+}
