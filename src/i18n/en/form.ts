@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const form = {} as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const home = {} as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const receipt = {} as const;

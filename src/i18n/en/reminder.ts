@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const reminder = {} as const;

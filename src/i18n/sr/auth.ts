@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const auth = { email: 'Imejl', password: 'Lozinka', signIn: 'Prijavi se' };

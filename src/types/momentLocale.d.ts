@@ -1,0 +1,2 @@
+// moment ships no typings for its locale modules.
+declare module 'moment/locale/sr';
