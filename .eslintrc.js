@@ -50,7 +50,10 @@ module.exports = {
       files: ['*.ts', '*.tsx'],
       excludedFiles: [...TEST_FILES, 'tests/**', 'scripts/screenshots/**'],
       rules: {
-        '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+        '@typescript-eslint/explicit-function-return-type': [
+          'error',
+          { allowExpressions: true, allowedNames: ['createStyles'] },
+        ],
         '@typescript-eslint/no-explicit-any': 'error',
         '@typescript-eslint/no-non-null-assertion': 'error',
       },

@@ -1,0 +1,17 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+import type { LabelledAction } from '../../types/labelledAction';
+
+const SHORT_VISIBILITY_MS = 3000;
+const LONG_VISIBILITY_MS = 7000;
+
+export function showToast(message: string, actions: LabelledAction[] = []): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  const visibilityTime = actions.length > 0 ? LONG_VISIBILITY_MS : SHORT_VISIBILITY_MS;
+  Toast.show({ type: 'success', text1: message, visibilityTime, props: { actions } });
+}
+
+export function showErrorToast(message: string): void {
+  AccessibilityInfo.announceForAccessibility(message);
+  Toast.show({ type: 'error', text1: message, visibilityTime: LONG_VISIBILITY_MS });
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function useShareNavigation(_navigationRef: object): void {}
