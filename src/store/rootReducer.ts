@@ -1,17 +1,25 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { accountSlice } from './account/accountSlice';
 import { clockSlice } from './clock/clockSlice';
+import { entrySlice } from './entry/entrySlice';
 import { historySlice } from './history/historySlice';
+import { listSlice } from './list/listSlice';
 import { networkSlice } from './network/networkSlice';
+import { notificationSlice } from './notifications/notificationSlice';
 import { recordsSlice } from './records/recordsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { deviceLocaleSlice } from './settings/deviceLocaleSlice';
 import { syncSlice } from './sync/syncSlice';
 
 export const rootReducer = combineSlices(
+  accountSlice,
   clockSlice,
   deviceLocaleSlice,
+  entrySlice,
   historySlice,
+  listSlice,
   networkSlice,
+  notificationSlice,
   recordsSlice,
   sessionSlice,
   syncSlice,

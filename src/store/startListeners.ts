@@ -1,7 +1,13 @@
+import { startNotificationListeners } from './notifications/startNotificationListeners';
+import { startReceiptListeners } from './receipts/startReceiptListeners';
 import { startSyncListeners } from './sync/startSyncListeners';
+import { startWidgetListeners } from './widget/startWidgetListeners';
 import type { AppStartListening } from './types';
 
 /** Registers the listeners of every subject. */
 export function startListeners(startListening: AppStartListening): void {
   startSyncListeners(startListening);
+  startNotificationListeners(startListening);
+  startReceiptListeners(startListening);
+  startWidgetListeners(startListening);
 }

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AccountCard(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function AccountSection(): null {
+  return null;
+}

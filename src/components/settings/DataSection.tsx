@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function DataSection(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function NotificationSection(): null {
+  return null;
+}

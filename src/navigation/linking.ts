@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function createLinking(_services: object): undefined {}

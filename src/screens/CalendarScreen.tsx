@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function CalendarScreen(): null {
+  return null;
+}

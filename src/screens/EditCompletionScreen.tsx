@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function EditCompletionScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ExportScreen(): null {
+  return null;
+}

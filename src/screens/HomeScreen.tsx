@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function HomeScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ImportScreen(): null {
+  return null;
+}

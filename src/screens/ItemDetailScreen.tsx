@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ItemDetailScreen(): null {
+  return null;
+}

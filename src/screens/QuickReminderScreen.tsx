@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function QuickReminderScreen(): null {
+  return null;
+}

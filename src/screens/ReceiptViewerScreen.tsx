@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ReceiptViewerScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ReminderFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function SnoozeScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function WarrantyFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createAccountServices(_firebaseClient: object): object {
+  return {};
+}

@@ -1,0 +1,36 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DateTimePickerProps } from '../../types/dateTimePicker';
+
+const MONDAY = 1;
+
+/** Opens the dialog once. The library's component would reset the selection on each render. */
+export function AndroidDateTimePicker(props: DateTimePickerProps): null {
+  const { mode, initialValue, minimumDate, maximumDate, onConfirm, onCancel } = props;
+  const { t } = useTranslation();
+
+  const openDialog = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialValue,
+      minimumDate,
+      maximumDate,
+      is24Hour: true,
+      firstDayOfWeek: MONDAY,
+      positiveButton: { label: t('common.confirm') },
+      negativeButton: { label: t('common.cancel') },
+      onValueChange: (_event, value) => onConfirm(value),
+      onDismiss: onCancel,
+    }),
+  );
+
+  useEffect(() => {
+    openDialog();
+    return () => {
+      DateTimePickerAndroid.dismiss(mode);
+    };
+  }, [mode]);
+
+  return null;
+}

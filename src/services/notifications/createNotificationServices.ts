@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createNotificationServices(_firebaseClient: object): object {
+  return {};
+}

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerNotificationHandlers(_store: object): void {}

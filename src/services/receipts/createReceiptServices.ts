@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createReceiptServices(_firebaseClient: object): object {
+  return {};
+}

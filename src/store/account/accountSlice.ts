@@ -1,0 +1,4 @@
+// SCAFFOLD
+import { createSlice } from '@reduxjs/toolkit';
+
+export const accountSlice = createSlice({ name: 'account', initialState: {}, reducers: {} });

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function startNotificationListeners(_startListening: object): void {}

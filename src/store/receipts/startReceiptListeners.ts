@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function startReceiptListeners(_startListening: object): void {}

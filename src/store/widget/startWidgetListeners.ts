@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function startWidgetListeners(_startListening: object): void {}

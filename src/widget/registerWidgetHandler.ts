@@ -1,0 +1,2 @@
+// SCAFFOLD
+export function registerWidgetHandler(_store: object): void {}
