@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createDevNotificationServices(_firebaseClient: object): object {
+  return {};
+}

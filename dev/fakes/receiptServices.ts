@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function createDevReceiptServices(_firebaseClient: object): object {
+  return {};
+}
