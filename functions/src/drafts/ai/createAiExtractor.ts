@@ -27,7 +27,10 @@ function disableTracing(): void {
   }
 }
 
-export function createAiExtractor({ baseUrl, model, apiKey }: AiSettings): DraftExtractor {
+export function createAiExtractor(
+  { baseUrl, model, apiKey }: AiSettings,
+  timeoutMs = AI_TIMEOUT_MS,
+): DraftExtractor {
   disableTracing();
   return {
     async extractDraft({ text, ...context }) {
@@ -47,7 +50,7 @@ export function createAiExtractor({ baseUrl, model, apiKey }: AiSettings): Draft
             { role: 'user', content: text },
           ],
           // Unlike the client's timeout, this one also covers a response body that stalls.
-          { timeout: AI_TIMEOUT_MS },
+          { timeout: timeoutMs },
         );
     },
   };

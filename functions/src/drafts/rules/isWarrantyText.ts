@@ -47,8 +47,11 @@ export function isWarrantyText(text: TokenizedText, today: CalendarDate): boolea
   ) {
     return false;
   }
+  // "Kindle, Amazon, Jan 5, 1yr"
+  const endsWithDateAndLength =
+    length?.endIndex === tokens.length && dates.at(-1)?.endIndex === length.startIndex;
   const weakEvidence = [
-    hasPastDate,
+    hasPastDate || endsWithDateAndLength,
     length?.value.unit === 'months' || length?.value.unit === 'years',
     length !== undefined && containsTag(tokens, 'warrantyModifier'),
     containsTag(tokens, 'acquisition'),

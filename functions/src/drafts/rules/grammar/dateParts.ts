@@ -11,7 +11,8 @@ export function hasDateCue(cursor: TokenCursor): boolean {
     cursor.isAtClauseStart ||
     cursor.previous?.isConsumed ||
     cursor.previous?.weekday !== undefined ||
-    cursor.isAfter('on', 'from', 'until', 'every', 'purchase', 'lastDone', 'pastTense', 'expiry')
+    cursor.isAfter('on', 'from', 'until', 'every', 'expiry') ||
+    cursor.isAfter('purchase', 'acquisition', 'lastDone', 'pastTense')
   );
 }
 

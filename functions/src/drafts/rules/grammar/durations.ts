@@ -23,7 +23,7 @@ function parseAmount(cursor: TokenCursor): number | undefined {
   }
   const number = parseNumber(cursor);
   if (number === undefined) {
-    return hasArticle || cursor.isAt('singleUnit') ? 1 : undefined;
+    return hasArticle || cursor.isAfter('every') || cursor.isAt('singleUnit') ? 1 : undefined;
   }
   // In "iPhone 15 godinu dana" and "Pixel 7, year", the number belongs to the product.
   const agreesWithUnit = !cursor.isAt('singleUnit') || (number % 10 === 1 && number !== 11);

@@ -1,6 +1,6 @@
 import type { DateExpression } from '../dateExpression';
-import { type Duration, isCalendarUnit, scaleDuration } from '../duration';
-import { isNumeric } from '../tokens/token';
+import { type Duration, scaleDuration } from '../duration';
+import { containsTag, isNumeric } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import { parseDuration, parseVagueDuration } from './durations';
 import { parseNumber, parseOrdinal } from './numbers';
@@ -45,9 +45,13 @@ function parseRepeatedNoun(cursor: TokenCursor): Frequency | undefined {
   if (cursor.accept('weekend')) {
     return { period: WEEK };
   }
-  return cursor.accept('season') || cursor.read('month')
-    ? { period: YEAR }
-    : parseWeekdayList(cursor);
+  if (cursor.accept('season') || cursor.read('month')) {
+    const hasSecond = cursor.attempt(() =>
+      cursor.accept('and') ? parseRepeatedNoun(cursor) : undefined,
+    );
+    return hasSecond ? {} : { period: YEAR };
+  }
+  return parseWeekdayList(cursor);
 }
 
 /** "week", "other Friday", "treći dan". */
@@ -60,20 +64,27 @@ function parseMultipliedNoun(cursor: TokenCursor): Frequency | undefined {
     : frequency;
 }
 
+/** "5000 miles", "15 hiljada km". */
+function parseDistance(cursor: TokenCursor): true | undefined {
+  const isDistance = cursor.match(/^\d/) && cursor.accept('measure');
+  cursor.accept('measure');
+  return isDistance || undefined;
+}
+
 function parsePeriod(cursor: TokenCursor): Frequency | undefined {
   if (cursor.attempt(parseVagueDuration)) {
     return {};
   }
   const period = parseDuration(cursor);
+  cursor.attempt(() => (cursor.accept('or') ? parseDistance(cursor) : undefined));
   return period && { period };
 }
 
 /** "10000 km or 12 months". */
 function parseDistanceOrPeriod(cursor: TokenCursor): Frequency | undefined {
-  if (!cursor.match(/^\d/) || !cursor.accept('measure')) {
+  if (!parseDistance(cursor)) {
     return undefined;
   }
-  cursor.accept('measure');
   if (!cursor.accept('or')) {
     return {};
   }
@@ -153,9 +164,9 @@ export function parseInterval(cursor: TokenCursor): Frequency | undefined {
   }
   const hasPrefix = cursor.accept('intervalPrefix');
   const frequency = cursor.attempt(parsePeriod, parseDistanceOrPeriod);
-  const isSchedule = frequency?.period
-    ? isCalendarUnit(frequency.period.unit)
-    : cursor.previous?.unit;
+  // "tajmer na 20 minuta" and "pomereno na 17h" happen once.
+  const unit = (frequency?.period ?? cursor.previous?.unit)?.unit;
+  const isSchedule = unit && unit !== 'minutes' && !containsTag(cursor.text.tokens, 'rescheduled');
   return isSchedule && (cursor.accept('interval') || hasLabel || hasPrefix) ? frequency : undefined;
 }
 

@@ -64,7 +64,7 @@ function parseVaguePeriod(cursor: TokenCursor): DateExpression | undefined {
     cursor.accept('on', 'until') || (!cursor.isAt('for') && cursor.accept('within'));
   const hasCue = hasPreposition || cursor.isAfter('purchase');
   const hasModifier = parseModifier(cursor) !== undefined;
-  const hasMonth = cursor.read('month') !== undefined;
+  const hasMonth = !cursor.isAt('ambiguous') && cursor.read('month') !== undefined;
   const hasYear = cursor.attempt(parseYear) !== undefined;
   const isPeriod =
     (hasMonth && (hasYear || hasModifier)) ||

@@ -62,9 +62,11 @@ function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpr
   const upcoming = dates.filter(
     ({ value }) => value.kind !== 'undetermined' && !isPastDate(value, today),
   );
-  return consumePhrase(
-    upcoming.find(date => !hasTag(date.tokens[0], 'for')) ?? upcoming[0] ?? dates[0],
+  const announced = upcoming.find(date =>
+    hasTag(text.tokens[date.startIndex - 1], 'command', 'followUp'),
   );
+  const direct = upcoming.find(date => !hasTag(date.tokens[0], 'for'));
+  return consumePhrase(announced ?? direct ?? upcoming[0] ?? dates[0]);
 }
 
 /** Consumes the time of day and the part of the day, which may stand apart: "tonight … at 8". */

@@ -78,7 +78,8 @@ export const ENGLISH = {
     /** Dropped from both ends of a name. */
     filler: `and, but, so, then, is, are, was, were, be, been, has, have, had, will, it's, its, i,
       i've, i'll, we, we've, that, which, to, for, of, due, scheduled, booked, confirmed, again,
-      also, just, only, now, should, needs, must, do it, roughly, about, around, at least`,
+      also, just, only, now, should, needs, must, do it, roughly, about, around, at least,
+      next one, next time, first thing`,
     /** Dropped from the start of a name. */
     opener: `my, our, your, you, this, me, it, these, them, they, there's, i'm, need, gotta, got to,
       want to, let's, lets, can you, could you, ok, okay, um`,
@@ -122,6 +123,8 @@ export const ENGLISH = {
     weekend: 'weekend',
     vagueDate: `later, soon, sometime, someday, at some point, recently, the other day, a while ago,
       a while back, ages ago, black friday, cyber monday, good friday, easter monday, easter sunday`,
+    /** Introduces the due date after an earlier event: "changed today, again in 3 months". */
+    followUp: 'again, next one, next time, next due, follow up',
     rescheduled: 'moved, rescheduled, postponed, pushed',
 
     // Clock times
@@ -186,7 +189,8 @@ export const ENGLISH = {
     /** Introduces a date that is not the purchase date. */
     delivery: 'delivery, arriving, arrives, expected, estimated, return, returns, delivered',
     new: 'new, brand new',
-    receipt: 'receipt, e receipt, order, invoice, purchase',
+    receipt: `receipt, e receipt, order, invoice, purchase, order confirmation, order confirmed,
+      for your order`,
     priceLabel: 'price, total, cost, costs, paid, spent, amount, qty, quantity',
     quantityUnit: 'x, ×, pc, pcs',
     referenceLabel: '#, no, number, ref, id, serial, sn',
@@ -197,7 +201,9 @@ export const ENGLISH = {
     storePreposition: 'at, from, via, @, sold by',
     /** Introduces a store only before a proper name or after a purchase word. */
     weakStorePreposition: 'on, in, off',
-    /** A place or person that is not a store. */
-    notStore: 'home, work, kitchen, office, garage, drawer, box, mum, mom, dad, friend, us',
+    /** A buyer or recipient, so neither the product nor the store. */
+    person: 'mum, mom, dad, wife, husband, partner, son, daughter, kids, parents, friend, myself',
+    /** A place that is not a store. */
+    notStore: 'home, work, kitchen, office, garage, drawer, box, us, room, bathroom, bedroom',
   },
 } as const;

@@ -4,7 +4,7 @@ import { type DateExpression, resolveDate } from '../dateExpression';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
 import { getClauseBefore } from '../tokens/segments';
-import { containsTag, type Token, type TokenizedText } from '../tokens/token';
+import { consumeTagged, containsTag, type Token, type TokenizedText } from '../tokens/token';
 
 interface PurchaseDates {
   purchaseDate?: CalendarDate;
@@ -21,6 +21,7 @@ export function extractPurchaseDates(text: TokenizedText, today: CalendarDate): 
   const [expiries, otherDates] = partition(dates, date =>
     containsTag([...getClause(date).slice(-1), ...date.tokens], 'expiry'),
   );
+  expiries.forEach(date => consumeTagged(getClause(date).slice(-1), 'expiry'));
   const candidates = otherDates.filter(date => !containsTag(getClause(date).slice(-3), 'delivery'));
   const purchase =
     candidates.find(date => containsTag(getClause(date), 'purchase', 'receipt')) ?? candidates[0];

@@ -1,9 +1,10 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
 import takeWhile from 'lodash/takeWhile';
-import { getClauseAfter } from '../tokens/segments';
+import { getClauseAfter, getClauseBefore } from '../tokens/segments';
 import {
   consumeTokens,
+  containsTag,
   hasTag,
   isCapitalized,
   isFollowedBy,
@@ -37,7 +38,7 @@ function readName(tokens: Token[], preposition: Token): Token[] {
 
 function isStore(tokens: Token[], { preposition, name }: StoreCandidate): boolean {
   const [firstWord] = name;
-  const isPlace = hasTag(name.at(-1), 'notStore') && !isCapitalized(firstWord);
+  const isPlace = hasTag(name.at(-1), 'notStore', 'person') && !isCapitalized(firstWord);
   if (!firstWord || isNumeric(firstWord) || isPlace) {
     return false;
   }
@@ -50,11 +51,12 @@ function isStore(tokens: Token[], { preposition, name }: StoreCandidate): boolea
     hasTag(previous, 'warranty', 'warrantyModifier') || previous?.unit !== undefined;
   const isProperName = isCapitalized(firstWord) || firstWord.text.includes('.');
   const followsLabel = hasTag(tokens[firstWord.index - 1], 'storeLabel');
-  return (
-    hasTag(previous, 'purchase', 'acquisition') ||
-    followsLabel ||
-    (isProperName && !followsWarranty)
-  );
+  const clause = getClauseBefore(tokens, preposition.index);
+  const followsPurchase =
+    previous?.isConsumed &&
+    containsTag(clause, 'purchase', 'acquisition') &&
+    !containsTag(clause, 'warranty');
+  return followsPurchase || followsLabel || (isProperName && !followsWarranty);
 }
 
 /** In "kupio u Gigatronu laptop", the product follows the store with nothing between them. */

@@ -9,11 +9,11 @@ import {
 type EndingRule = [ending: RegExp, replacement: string];
 
 /** Only endings with one likely nominative are listed; any other word stays as typed. */
-const LOCATIVE_RULES: EndingRule[] = [
+const PREPOSITIONAL_RULES: EndingRule[] = [
   [/-[uaуа]$/, ''],
-  [/(?<=...[dklnstxдклнст])[uу]$/, ''],
-  [/(?<=ij|e|et)i$/, 'a'],
-  [/(?<=иј|е|ет)и$/, 'а'],
+  [/(?<=...[deklnostxдклнст])[uу]$/, ''],
+  [/(?<=ij|e|et)i$|(?<=ij)e$/, 'a'],
+  [/(?<=иј|е|ет)и$|(?<=иј)е$/, 'а'],
 ];
 const ACCUSATIVE_RULES: EndingRule[] = [
   [/(?<=..[bcčćdfgjklmnprštvzž])u$/, 'a'],
@@ -29,7 +29,7 @@ function replaceEnding(token: Token, rules: EndingRule[]): Token {
 export function getNominativeStore({ tokens, language }: TokenizedText, store: Token[]): Token[] {
   const isInflected =
     language === 'sr' && hasTag(tokens[(store[0]?.index ?? 0) - 1], 'preposition');
-  return isInflected ? store.map(token => replaceEnding(token, LOCATIVE_RULES)) : store;
+  return isInflected ? store.map(token => replaceEnding(token, PREPOSITIONAL_RULES)) : store;
 }
 
 /** "kupila sam šivaću mašinu" names "šivaća mašina". Brands and a complement ("za vodu") stay. */

@@ -26,7 +26,7 @@ export function listNounPhrases(tokens: Token[]): Token[][] {
   return listSegments(tokens, token => token.endsClause || isFollowedBy(token, ':'))
     .map(segment => dropRightWhile(dropWhile(segment, isLeadingNoise), isTrailingNoise))
     .filter(phrase =>
-      phrase.some(token => !hasTag(token, 'commandPart', 'expiry') && !token.dayPart),
+      phrase.some(token => !hasTag(token, 'commandPart', 'expiry', 'person') && !token.dayPart),
     );
 }
 
