@@ -1,2 +1,3 @@
-// SCAFFOLD
-export const reminder = {} as const;
+export const reminder = {
+  done: { saved: 'Marked done', addNote: 'Add note' },
+} as const;

@@ -1,2 +1,3 @@
-// SCAFFOLD
-export const reminder = {};
+export const reminder = {
+  done: { saved: 'Urađeno', addNote: 'Dodaj belešku' },
+};
