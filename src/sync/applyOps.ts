@@ -73,7 +73,9 @@ function getWrites(op: Op, readRecord: RecordReader): SyncedRecord[] {
   if (!isReminder(reminder)) {
     return [];
   }
-  if (op.op === 'create') {
+  // A snapshot can deliver the done reminder before the op's acknowledgement delivers its completion.
+  const hasDoneEntry = reminder.doneEntries.some(entry => entry.completionId === op.recordId);
+  if (op.op === 'create' || (op.op === 'done' && hasDoneEntry)) {
     return [write];
   }
   // Phones do not listen to completions: the reminder's new updatedAt makes them reload its history.

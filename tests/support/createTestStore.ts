@@ -7,12 +7,13 @@ import { watchDeviceEvents } from '../../src/store/device/watchDevice';
 import { selectServerRecords } from '../../src/store/records/recordsSlice';
 import { restoreSession, startSession } from '../../src/store/session/sessionThunks';
 import { flushPendingOps } from '../../src/store/sync/flushPendingOps';
+import type { AppStore } from '../../src/store/types';
 import type { Services } from '../../src/types/services';
 import { NOW, TEST_USER_ID } from './builders';
 import { createTestServices } from './createTestServices';
 import { createMemoryNetwork } from './memoryNetwork';
 import { createMemoryRemoteStore } from './memoryRemoteStore';
-import { createMemoryServer } from './memoryServer';
+import { createMemoryServer, type MemoryServer } from './memoryServer';
 import { createMemoryStorage } from './memoryStorage';
 import { waitForState } from './waitForState';
 
@@ -30,9 +31,45 @@ export interface TestStoreOptions<Overrides = Partial<Services>> extends SeedDat
   services?: Overrides;
 }
 
+/** Returns the real store over in-memory services, before its session is restored. */
+export function createTestPhone<Overrides extends Partial<Services> = object>(
+  server: MemoryServer,
+  overrides?: Overrides,
+) {
+  const defaultServices = {
+    ...createTestServices(),
+    storage: createMemoryStorage(),
+    network: createMemoryNetwork(),
+    remoteStore: createMemoryRemoteStore(server),
+  };
+  const { device, network, remoteStore } = defaultServices;
+  const services = Object.assign(defaultServices, overrides);
+  const store = createAppStore(services);
+  store.dispatch(watchDeviceEvents());
+
+  function setOnline(isOnline: boolean) {
+    remoteStore.setReachable(isOnline);
+    network.setOnline(isOnline);
+  }
+
+  function setNow(now: number) {
+    device.now = now;
+    store.dispatch(clockTicked(now));
+  }
+
+  return { store, services, server, setOnline, setNow, triggerForeground: device.emitForeground };
+}
+
+/** Starts the session, and waits until the User and Settings documents exist. */
+export async function startSyncedSession(store: AppStore, user = TEST_USER) {
+  await store.dispatch(startSession(user));
+  await waitForState(store, state => selectServerRecords(state)[user.id]);
+  await store.dispatch(flushPendingOps());
+}
+
 /**
- * Returns the real store over in-memory services, signed in as `TEST_USER` at `NOW`, with the list
- * ready and no PendingOp. `completions` are on the server until `loadCompletions` fetches them.
+ * Returns a test phone that is signed in as `TEST_USER` at `NOW`, with the list ready and no
+ * PendingOp. `completions` are only on the server until `loadCompletions` fetches them.
  */
 export async function createTestStore<Overrides extends Partial<Services> = object>(
   options: TestStoreOptions<Overrides> = {},
@@ -42,34 +79,11 @@ export async function createTestStore<Overrides extends Partial<Services> = obje
   server.writeRecords([...items, ...completions]);
   server.writeRecords(settings ? [createSettingsRecord(settings, TEST_USER_ID, NOW)] : []);
 
-  const defaultServices = {
-    ...createTestServices(),
-    storage: createMemoryStorage(),
-    network: createMemoryNetwork(),
-    remoteStore: createMemoryRemoteStore(server),
-  };
-  const { device, network, remoteStore } = defaultServices;
-  const services = Object.assign(defaultServices, options.services);
-  const store = createAppStore(services);
-
-  function setOnline(value: boolean) {
-    remoteStore.setReachable(value);
-    network.setOnline(value);
-  }
-
-  function setNow(now: number) {
-    device.now = now;
-    store.dispatch(clockTicked(now));
-  }
-
-  store.dispatch(watchDeviceEvents());
-  await store.dispatch(restoreSession());
+  const phone = createTestPhone(server, options.services);
+  await phone.store.dispatch(restoreSession());
   if (isSignedIn) {
-    await store.dispatch(startSession(TEST_USER));
-    await waitForState(store, state => selectServerRecords(state)[TEST_USER_ID]);
-    await store.dispatch(flushPendingOps());
+    await startSyncedSession(phone.store);
   }
-  setOnline(isOnline);
-
-  return { store, services, server, setOnline, setNow, triggerForeground: device.emitForeground };
+  phone.setOnline(isOnline);
+  return phone;
 }

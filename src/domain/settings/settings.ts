@@ -16,7 +16,7 @@ export const settingsSchema = z.object({
   notifyReminders: z.boolean(),
   notifyWarranties: z.boolean(),
   /** Sends one morning summary while any reminder is overdue. */
-  notifyOverdueSummary: z.boolean(),
+  notifyOverdueSummary: z.boolean().default(false),
   notifyHour: z.int().min(0).max(23),
   theme: z.enum(THEME_PREFERENCES),
   language: z.enum(LANGUAGES),

@@ -29,9 +29,12 @@ function loadPage(
   pageQuery: CompletionPageQuery,
   replacedCompletions: Completion[],
 ): AppThunk<Promise<void>> {
-  const { reminderId, pageSize } = pageQuery;
+  const { reminderId, pageSize, after } = pageQuery;
   return async (dispatch, getState, { remoteStore }) => {
-    dispatch(historyRequestChanged({ reminderId, status: 'loading' }));
+    const isRefresh = !after && selectHistoryRequests(getState())[reminderId]?.status === 'ready';
+    if (!isRefresh) {
+      dispatch(historyRequestChanged({ reminderId, status: 'loading' }));
+    }
     try {
       const userId = requireOnlineUserId(getState());
       // One extra completion shows whether a next page exists.

@@ -30,7 +30,7 @@ function getOrphanedCompletionIds(records: SyncedRecord[], knownRecords: Records
   if (deletedIds.size === 0) {
     return [];
   }
-  return Object.values(knownRecords)
+  return [...Object.values(knownRecords), ...records]
     .filter(record => isCompletion(record) && deletedIds.has(record.reminderId))
     .map(record => record.id);
 }
