@@ -1,2 +1,5 @@
-// SCAFFOLD
-export interface ReceiptServices {}
+import type { FileSharer } from './fileSharer';
+
+export interface ReceiptServices {
+  fileSharer: FileSharer;
+}
