@@ -16,6 +16,8 @@ interface BannerProps {
   title?: string;
   message: string;
   action?: LabelledAction;
+  /** Shown under the message. */
+  children?: ReactNode;
 }
 
 export function Banner({
@@ -24,6 +26,7 @@ export function Banner({
   title,
   message,
   action,
+  children,
 }: BannerProps): ReactNode {
   const { colors } = useTheme();
   const isError = tone === 'red';
@@ -41,6 +44,7 @@ export function Banner({
           ) : null}
           {message}
         </AppText>
+        {children}
         {action && <Button variant="text" {...action} style={styles.action} />}
       </View>
     </View>

@@ -1,7 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, useContext, useState } from 'react';
+import { type ReactNode, type Ref, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Colors, Spacing } from '../../constants/theme';
 import { useStyles } from '../../hooks/useStyles';
@@ -14,11 +18,17 @@ interface ScrollScreenProps {
   header?: ReactNode;
   /** A row of buttons that stays above the keyboard. Give the main one `flexGrow: 1`. */
   footer?: ReactNode;
+  scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
 }
 
 /** A screen whose children scroll in a padded column, clear of the insets and the keyboard. */
-export function ScrollScreen({ header, footer, children }: ScrollScreenProps): ReactNode {
+export function ScrollScreen({
+  header,
+  footer,
+  scrollViewRef,
+  children,
+}: ScrollScreenProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
@@ -29,6 +39,7 @@ export function ScrollScreen({ header, footer, children }: ScrollScreenProps): R
     <Screen>
       {header}
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}
