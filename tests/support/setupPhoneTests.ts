@@ -9,6 +9,9 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 
+// The preset mocks React Native's version, so the stack navigator would read this deprecated export.
+Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
+
 // Jest has no layout. FlashList's own jestSetup.js mocks an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
