@@ -6,6 +6,7 @@ import { historySlice } from './history/historySlice';
 import { listSlice } from './list/listSlice';
 import { networkSlice } from './network/networkSlice';
 import { notificationSlice } from './notifications/notificationSlice';
+import { receiptSlice } from './receipts/receiptSlice';
 import { recordsSlice } from './records/recordsSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { deviceLocaleSlice } from './settings/deviceLocaleSlice';
@@ -20,6 +21,7 @@ export const rootReducer = combineSlices(
   listSlice,
   networkSlice,
   notificationSlice,
+  receiptSlice,
   recordsSlice,
   sessionSlice,
   syncSlice,
