@@ -25,14 +25,14 @@ function isNewVersion(record: SyncedRecord, knownRecord: SyncedRecord | undefine
   );
 }
 
+/** Returns the ids of the known or arriving completions whose reminder is deleted. */
 function getOrphanedCompletionIds(records: SyncedRecord[], knownRecords: RecordsById): string[] {
   const deletedIds = new Set(records.filter(record => record.deleted).map(record => record.id));
-  if (deletedIds.size === 0) {
-    return [];
-  }
-  return [...Object.values(knownRecords), ...records]
-    .filter(record => isCompletion(record) && deletedIds.has(record.reminderId))
-    .map(record => record.id);
+  const candidates = deletedIds.size > 0 ? [...Object.values(knownRecords), ...records] : records;
+  return candidates
+    .filter(isCompletion)
+    .filter(({ reminderId }) => deletedIds.has(reminderId) || knownRecords[reminderId]?.deleted)
+    .map(completion => completion.id);
 }
 
 /** Writes records before it removes their ops or moves a cursor, so a kill at any point is safe. */
