@@ -1,2 +1,44 @@
-// SCAFFOLD
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  all: 'All notifications',
+  reminders: 'Reminders',
+  warranties: 'Warranties',
+  keepReminding: 'Keep reminding me',
+  keepRemindingExplanation: 'A summary each morning while a reminder is overdue',
+  morningHour: 'Morning hour',
+  morningHourExplanation:
+    'You’re notified at this hour when an item becomes urgent, on its due day, and once it’s overdue.',
+  notice: {
+    switchedOff: 'Reminder notifications are off, so this one won’t alert you.',
+    switchOn: 'Turn on',
+    denied: 'Notifications are off in system settings',
+    undetermined: 'Navreme needs your permission to send notifications.',
+    allow: 'Allow notifications',
+    inexact: 'Reminders may arrive late, because exact alarms are off.',
+    allowExact: 'Allow exact alarms',
+  },
+  actions: { done: 'Done', tomorrow: 'Tomorrow' },
+  actionFailed: 'That wasn’t saved. Try again, or tap to open the reminder.',
+  reminder: {
+    dueInDays_one: 'Due in {{count}} day.',
+    dueInDays_other: 'Due in {{count}} days.',
+    dueTomorrow: 'Due tomorrow.',
+    dueToday: 'Due today.',
+    overdue_one: '{{count}} day overdue.',
+    overdue_other: '{{count}} days overdue.',
+  },
+  warranty: {
+    dueInDays_one: 'The warranty expires in {{count}} day.',
+    dueInDays_other: 'The warranty expires in {{count}} days.',
+    dueTomorrow: 'The warranty expires tomorrow.',
+    dueToday: 'The warranty expires today.',
+    overdue_one: 'The warranty expired {{count}} day ago.',
+    overdue_other: 'The warranty expired {{count}} days ago.',
+  },
+  dueAt: 'Due today at {{time}}.',
+  lastDone_one: 'Last done {{count}} day ago.',
+  lastDone_other: 'Last done {{count}} days ago.',
+  summaryTitle_one: '{{count}} reminder is overdue',
+  summaryTitle_other: '{{count}} reminders are overdue',
+  summaryOverflow: '{{names}} and {{remainingCount}} more',
+} as const;

@@ -1,4 +1,9 @@
-// SCAFFOLD
-export function createNotificationServices(_firebaseClient: object): object {
-  return {};
+import type { FirebaseClient } from '../../api/firebaseClient';
+import { createPushApi } from '../../api/pushApi';
+import type { NotificationServices } from '../../types/notifications';
+import { createPushService } from './createPushService';
+import { localNotifications } from './localNotifications';
+
+export function createNotificationServices(firebaseClient: FirebaseClient): NotificationServices {
+  return { localNotifications, push: createPushService(createPushApi(firebaseClient)) };
 }

@@ -1,4 +1,6 @@
-// SCAFFOLD
+import { createFakeLocalNotifications } from '../../../dev/fakes/localNotifications';
+import { createFakePush } from '../../../dev/fakes/push';
+
 export function createTestNotificationServices() {
-  return {};
+  return { localNotifications: createFakeLocalNotifications(), push: createFakePush() };
 }
