@@ -1,6 +1,8 @@
 import moment, { type Moment } from 'moment';
 import { CALENDAR_DATE_FORMAT, type CalendarDate } from '../../../src/domain/dates/calendarDate';
 
+const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
+
 interface DateTime {
   date: CalendarDate;
   /** `HH:mm`. */
@@ -18,6 +20,6 @@ export function formatDateTime(wallClock: Moment): DateTime {
 
 /** Reads `deviceDate` in its own UTC offset, whatever the server's time zone. */
 export function parseDeviceTime(deviceDate: string): DeviceTime {
-  const wallClock = moment.parseZone(deviceDate).utc(true);
+  const wallClock = moment.utc(Date.parse(deviceDate.replace(UTC_OFFSET_PATTERN, 'Z')));
   return { ...formatDateTime(wallClock), wallClock };
 }

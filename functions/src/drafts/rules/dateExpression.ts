@@ -1,5 +1,4 @@
 import range from 'lodash/range';
-import moment from 'moment';
 import {
   addDays,
   addToDate,
@@ -77,8 +76,7 @@ function buildDate(
     month.year(date.year ?? month.year() + (date.yearOffset ?? offset)).month(date.month - 1);
   }
   const day = date.day === 'last' ? month.daysInMonth() : date.day;
-  const result = moment.utc([month.year(), month.month(), day]);
-  return result.isValid() ? result.format(CALENDAR_DATE_FORMAT) : undefined;
+  return day <= month.daysInMonth() ? month.date(day).format(CALENDAR_DATE_FORMAT) : undefined;
 }
 
 function resolveNearest(

@@ -43,7 +43,7 @@ export function isWarrantyText(text: TokenizedText, today: CalendarDate): boolea
   if (
     hasFutureDate ||
     containsTag(tokens, 'command', 'until', 'delivery') ||
-    containsTag(tokens.slice(0, 2), 'task')
+    containsTag(hasPastDate ? tokens.slice(0, 2) : tokens, 'task')
   ) {
     return false;
   }

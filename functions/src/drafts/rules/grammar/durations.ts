@@ -47,6 +47,12 @@ function parseSingleDuration(cursor: TokenCursor): Duration | undefined {
   return scaleDuration(unit, amount + half);
 }
 
+/** The "30" of "1h30". */
+function parseAttachedMinutes(cursor: TokenCursor): Duration | undefined {
+  const amount = cursor.previous?.separator === '' ? cursor.read('number') : undefined;
+  return amount ? { amount, unit: 'minutes' } : undefined;
+}
+
 /** "3 wks", "half an hour", "godinu i po dana", "1 hour and 20 minutes". */
 export function parseDuration(cursor: TokenCursor): Duration | undefined {
   cursor.accept('approximate');
@@ -56,7 +62,7 @@ export function parseDuration(cursor: TokenCursor): Duration | undefined {
   }
   const sum = cursor.attempt(() => {
     cursor.accept('and');
-    const remainder = parseSingleDuration(cursor);
+    const remainder = cursor.attempt(parseSingleDuration, parseAttachedMinutes);
     return remainder && remainder.unit !== duration.unit
       ? addDurations(duration, remainder)
       : undefined;

@@ -162,7 +162,8 @@ export function parseInterval(cursor: TokenCursor): Frequency | undefined {
   if (hasLabel) {
     cursor.accept('of', 'from', 'within');
   }
-  const hasPrefix = cursor.accept('intervalPrefix');
+  // "ugovor na 24 meseca" is a term.
+  const hasPrefix = !cursor.isAfter('otherTerm') && cursor.accept('intervalPrefix');
   const frequency = cursor.attempt(parsePeriod, parseDistanceOrPeriod);
   // "tajmer na 20 minuta" and "pomereno na 17h" happen once.
   const unit = (frequency?.period ?? cursor.previous?.unit)?.unit;

@@ -3,9 +3,9 @@ import { isFollowedBy } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import { hasDateCue, parseYear, skipYearWord, expandYear } from './dateParts';
 
-const ISO_DATE_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?:t[\d:]+z?)?$/;
+const ISO_DATE_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const FULL_DATE_PATTERN = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})$/;
-const SHORT_DATE_PATTERN = /^(\d{1,2})([/.])(\d{1,2})$/;
+const SHORT_DATE_PATTERN = /^(?!24\/7$)(\d{1,2})([/.])(\d{1,2})$/;
 
 function createDate(day: number, month: number, year?: number): DateExpression | undefined {
   const isInRange = day >= 1 && day <= 31 && month >= 1 && month <= 12;

@@ -22,6 +22,11 @@ const SPOKEN_MINUTES = [5, 10, 15, 20, 25];
 /** Serbian writes 24-hour times, but "u 3:30" is still the afternoon. */
 const MIN_SERBIAN_MORNING_HOUR = 5;
 
+/** True for "10-2pm", where "pm" applies only to the end. */
+function spansNoon(startHour: number, endHour: number): boolean {
+  return startHour % 12 > endHour % 12;
+}
+
 function parseNamedHour(cursor: TokenCursor): TimeExpression | undefined {
   const isIntroduced = cursor.isAfter('at', 'until');
   const hour = cursor.read('namedHour');
@@ -72,19 +77,21 @@ function parseTrailingMinute(cursor: TokenCursor): number | undefined {
 
 function parseDigitalTime(cursor: TokenCursor): TimeExpression | undefined {
   const startsRange = cursor.isAfter('from');
-  const [, hourDigits, delimiter, minuteDigits] = cursor.match(DIGITAL_TIME_PATTERN) ?? [];
+  const [, hourDigits, delimiter, minuteDigits, endHourDigits] =
+    cursor.match(DIGITAL_TIME_PATTERN) ?? [];
   const hour = hourDigits ? Number(hourDigits) : cursor.read('number');
   if (hour === undefined || !Number.isInteger(hour)) {
     return undefined;
   }
   const isZeroPadded = hourDigits?.startsWith('0');
+  const dayPart = spansNoon(hour, Number(endHourDigits)) ? 'morning' : undefined;
   if (!minuteDigits) {
     const minute = startsRange ? 0 : (cursor.attempt(parseTrailingMinute) ?? 0);
-    return { hour, minute, is24Hour: isZeroPadded };
+    return { hour, minute, dayPart, is24Hour: isZeroPadded };
   }
   const is24Hour =
     isZeroPadded || (cursor.text.language === 'sr' && hour >= MIN_SERBIAN_MORNING_HOUR);
-  return { hour, minute: Number(minuteDigits), is24Hour, isExplicit: delimiter === ':' };
+  return { hour, minute: Number(minuteDigits), dayPart, is24Hour, isExplicit: delimiter === ':' };
 }
 
 /** "at 0930", "530pm". */
@@ -107,7 +114,8 @@ function parseClock(cursor: TokenCursor): TimeExpression | undefined {
   const hasClockUnit =
     cursor.accept('clockUnit') && (isIntroduced || time.hour > 6 || !cursor.previous?.unit);
   const dayPart = cursor.read('dayPart');
-  return { ...time, dayPart, isExplicit: time.isExplicit || hasClockUnit || dayPart !== undefined };
+  const isExplicit = time.isExplicit || hasClockUnit || dayPart !== undefined;
+  return { ...time, dayPart: time.dayPart ?? dayPart, isExplicit };
 }
 
 /** The second half of "between 2 and 4pm", "od 10 do 12h" or "9am - 1pm". */
@@ -129,8 +137,13 @@ export function parseTime(cursor: TokenCursor): TimeExpression | undefined {
     return undefined;
   }
   const rangeEnd = cursor.attempt(parseRangeEnd);
-  if (time.isExplicit || rangeEnd?.isExplicit) {
-    return { ...time, isExplicit: true };
+  if (rangeEnd?.isExplicit) {
+    const isMorning =
+      !time.dayPart && rangeEnd.dayPart === 'afternoon' && spansNoon(time.hour, rangeEnd.hour);
+    return { ...time, dayPart: isMorning ? 'morning' : time.dayPart, isExplicit: true };
+  }
+  if (time.isExplicit) {
+    return time;
   }
   const isAddress =
     cursor.text.language === 'en' && cursor.isBeforePlainWord && isCapitalized(cursor.current);

@@ -1,6 +1,8 @@
-import { strict as englishDateParser } from 'chrono-node/en';
+import { strict as englishDateParser } from 'chrono-node';
+import memoize from 'lodash/memoize';
+import moment from 'moment';
 import { type DateExpression, UNDETERMINED_DATE } from '../dateExpression';
-import { isFollowedBy } from '../tokens/token';
+import { hasTag, isFollowedBy, type Token } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import { hasDateCue, parsePeriodOffset, parseYear, expandYear } from './dateParts';
 import { parseOrdinal } from './numbers';
@@ -43,25 +45,31 @@ function skipDayAndMonth(cursor: TokenCursor): true | undefined {
     : undefined;
 }
 
+/** Returns one spelling per date, such as "14 March" or "first of June", which bounds the cache. */
+function normalizeDate(tokens: Token[]): string {
+  return tokens
+    .filter(token => !hasTag(token, 'article', 'ordinalSuffix'))
+    .map(token => (token.month ? moment.months(token.month - 1) : token.folded))
+    .join(' ');
+}
+
 /** chrono-node gets only the date's own words, since it reads nearby numbers as years or times. */
+const parseWithChrono = memoize((phrase: string): DateExpression => {
+  const components = englishDateParser.parse(phrase, LEAP_YEAR_REFERENCE)[0]?.start;
+  const day = components?.isCertain('day') && components.get('day');
+  const month = components?.get('month');
+  return day && month ? { kind: 'dayOfYear', day, month } : UNDETERMINED_DATE;
+});
+
 function parseEnglishDate(cursor: TokenCursor): DateExpression | undefined {
   const startIndex = cursor.index;
   if (!cursor.attempt(skipMonthAndDay, skipDayAndMonth)) {
     return undefined;
   }
-  const phrase = cursor.text.tokens
-    .slice(startIndex, cursor.index)
-    .filter(token => !token.tags.includes('article'))
-    .map(token => (token.month ? `${token.folded.slice(0, 3)} ` : token.text + token.separator))
-    .join('');
-  const components = englishDateParser.parse(phrase, LEAP_YEAR_REFERENCE)[0]?.start;
-  const day = components?.isCertain('day') && components.get('day');
-  const month = components?.get('month');
-  if (!day || !month) {
-    return UNDETERMINED_DATE;
-  }
-  const shortYear = cursor.previous?.month && cursor.attempt(parseShortYear);
-  return { kind: 'dayOfYear', day, month, year: shortYear };
+  const date = parseWithChrono(normalizeDate(cursor.text.tokens.slice(startIndex, cursor.index)));
+  return date.kind === 'dayOfYear' && cursor.previous?.month
+    ? { ...date, year: cursor.attempt(parseShortYear) }
+    : date;
 }
 
 /** The "26" of "12 Jan 26". */

@@ -1,3 +1,4 @@
+import inRange from 'lodash/inRange';
 import type { Moment } from 'moment';
 import { parseCalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import { type DeviceTime, formatDateTime } from '../../deviceTime';
@@ -5,11 +6,13 @@ import { type DateExpression, isPastDate, resolveDate } from '../dateExpression'
 import { type Duration, isCalendarUnit } from '../duration';
 import { parseDuration } from '../grammar/durations';
 import { parseDate } from '../grammar/parseDate';
-import { parseTime, type TimeExpression } from '../grammar/parseTime';
-import { consumeFirst, consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
-import { containsTag, hasTag, type TokenizedText } from '../tokens/token';
+import type { TimeExpression } from '../grammar/parseTime';
+import { consumeFirst, consumePhrase } from '../tokens/phrases';
+import { hasTag, type TokenizedText } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import type { DayPart } from '../vocabulary/vocabulary';
+import { extractTime } from './extractTime';
+import { findSchedulePhrases } from './findSchedulePhrases';
 import { resolveTime } from './resolveTime';
 
 interface Due {
@@ -17,25 +20,36 @@ interface Due {
   time?: string;
 }
 
+/** "Za 2h" is in two hours, but "za 17h" is at 17:00. */
+const MIN_CLOCK_HOUR = 9;
 const END_HOUR_BY_DAY_PART = { morning: 12, afternoon: 18, evening: 24, night: 24 };
 
 /** "in 20 minutes", "za pola sata", "4 min from now". */
 function parseCountdown(cursor: TokenCursor): Duration | undefined {
+  const canIntroduceTime = cursor.isAt('for');
   const hasPrefix = cursor.accept('within');
   const duration = parseDuration(cursor);
+  if (
+    !duration ||
+    (canIntroduceTime &&
+      cursor.previous?.folded === 'h' &&
+      inRange(duration.amount, MIN_CLOCK_HOUR, 24))
+  ) {
+    return undefined;
+  }
   // "m" is months in an interval or a warranty, and minutes here.
-  const unit = cursor.previous?.folded === 'm' ? 'minutes' : duration?.unit;
+  const unit = cursor.previous?.folded === 'm' ? 'minutes' : duration.unit;
   const isCountdown = cursor.accept('later') || hasPrefix;
-  return duration && unit && isCountdown && !isCalendarUnit(unit)
-    ? { ...duration, unit }
-    : undefined;
+  return isCountdown && !isCalendarUnit(unit) ? { ...duration, unit } : undefined;
 }
 
-/** "pasta 10 min", "tajmer na 20 minuta". */
+/** "pasta 10 min", "tajmer na 20 minuta". Not "30 minute workout". */
 function parseTimer(cursor: TokenCursor): Duration | undefined {
   cursor.accept('for', 'intervalPrefix');
   const duration = cursor.isAt('singleUnit') ? undefined : parseDuration(cursor);
-  return duration && !isCalendarUnit(duration.unit) ? duration : undefined;
+  return duration && !isCalendarUnit(duration.unit) && !cursor.isBeforePlainWord
+    ? duration
+    : undefined;
 }
 
 /** The "3 days before" that follows "remind me". */
@@ -44,21 +58,9 @@ function parseLeadTime(cursor: TokenCursor): Duration | undefined {
   return cursor.accept('before') ? duration : undefined;
 }
 
-/** "ujutru", or "morning" beside a date. In "morning pills" it belongs to the name. */
-function parseDayPart(cursor: TokenCursor): DayPart | undefined {
-  return !cursor.isAt('ambiguous') || cursor.previous?.isConsumed
-    ? cursor.read('dayPart')
-    : undefined;
-}
-
-/** In "moved from Monday to Friday" the last value holds; elsewhere the first. */
-function orderByRelevance<Value>(text: TokenizedText, phrases: Phrase<Value>[]): Phrase<Value>[] {
-  return containsTag(text.tokens, 'rescheduled') ? [...phrases].reverse() : phrases;
-}
-
 /** Of several dates, one that is past, vague or follows "for" usually describes the task. */
 function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpression | undefined {
-  const dates = orderByRelevance(text, findPhrases(text, parseDate));
+  const dates = findSchedulePhrases(text, parseDate);
   const upcoming = dates.filter(
     ({ value }) => value.kind !== 'undetermined' && !isPastDate(value, today),
   );
@@ -67,20 +69,6 @@ function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpr
   );
   const direct = upcoming.find(date => !hasTag(date.tokens[0], 'for'));
   return consumePhrase(announced ?? direct ?? upcoming[0] ?? dates[0]);
-}
-
-/** Consumes the time of day and the part of the day, which may stand apart: "tonight … at 8". */
-export function extractTime(text: TokenizedText): { time?: TimeExpression; dayPart?: DayPart } {
-  const times = orderByRelevance(text, findPhrases(text, parseTime));
-  const time = consumePhrase(times.find(({ value }) => value.isExplicit) ?? times[0]);
-  consumeFirst(text, parseDayPart);
-  const dayPart =
-    time?.dayPart ?? text.tokens.find(token => token.isConsumed && token.dayPart)?.dayPart;
-  const isWakeUp = time && time.hour < 12 && containsTag(text.tokens, 'wakeUp');
-  return {
-    time: time && { ...time, dayPart: dayPart ?? (isWakeUp ? 'morning' : undefined) },
-    dayPart,
-  };
 }
 
 /** Returns `time` on `date`, or its next occurrence when the text has no date. */

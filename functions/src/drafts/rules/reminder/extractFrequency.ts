@@ -34,6 +34,31 @@ function isDescriptive(text: TokenizedText, word: Phrase<Frequency>, today: Cale
   return date !== undefined && !isAnchor && !isPastDate(date, today);
 }
 
+/** True for "na more 15. jula na 10 dana", where the duration directly follows the event's date. */
+function isEventLength(
+  text: TokenizedText,
+  interval: Phrase<Frequency>,
+  today: CalendarDate,
+): boolean {
+  return findPhrases(text, parseDate).some(
+    date =>
+      date.endIndex === interval.startIndex &&
+      !date.tokens.at(-1)?.endsClause &&
+      !containsTag(date.tokens, 'start') &&
+      !isPastDate(date.value, today),
+  );
+}
+
+/** Consumes a phrase that states a repetition only in some contexts: "na 10 dana", "quarterly". */
+function extractImplicitFrequency(text: TokenizedText, today: CalendarDate): Frequency | undefined {
+  const [interval] = findPhrases(text, parseInterval);
+  if (interval && !isEventLength(text, interval, today)) {
+    return consumePhrase(interval);
+  }
+  const word = findPhrases(text, parseFrequencyWord).at(-1);
+  return word && !isDescriptive(text, word, today) ? consumePhrase(word) : undefined;
+}
+
 /** Consumes the repetition phrases. Returns undefined when the text states no repetition. */
 export function extractFrequency(text: TokenizedText, today: CalendarDate): Frequency | undefined {
   const phrases = findPhrases(text, parseExplicitFrequency);
@@ -41,12 +66,8 @@ export function extractFrequency(text: TokenizedText, today: CalendarDate): Freq
   const anchored = phrases.find(phrase => phrase.value.anchor)?.value;
 
   // In "every 2 weeks on Mondays", the phrase without the anchor has the period.
-  let frequency = phrases.find(phrase => !phrase.value.anchor)?.value;
-  frequency ??= consumePhrase(findPhrases(text, parseInterval)[0]);
-  if (!frequency) {
-    const word = findPhrases(text, parseFrequencyWord).at(-1);
-    frequency = word && !isDescriptive(text, word, today) ? consumePhrase(word) : undefined;
-  }
+  const frequency =
+    phrases.find(phrase => !phrase.value.anchor)?.value ?? extractImplicitFrequency(text, today);
 
   consumeTagged(text.tokens, 'repeat');
   const isRepeating = frequency || anchored || containsTag(text.tokens, 'repeat');

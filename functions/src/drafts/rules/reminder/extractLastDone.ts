@@ -1,10 +1,9 @@
-import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
 import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import { type DateExpression, isFutureDate, isPastDate } from '../dateExpression';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
-import { getClauseAfter, getClauseBefore } from '../tokens/segments';
+import { getSegmentAfter, getSegmentBefore } from '../tokens/segments';
 import {
   consumeTokens,
   containsTag,
@@ -27,7 +26,7 @@ function isPastTense({ language }: TokenizedText, token: Token): boolean {
 
 /** Returns the words before `date`, back to the start of its clause or to the frequency phrase. */
 function getIntroduction({ tokens }: TokenizedText, date: DatePhrase): Token[] {
-  return takeRightWhile(getClauseBefore(tokens, date.startIndex), token => !token.isConsumed);
+  return getSegmentBefore(tokens, date.startIndex);
 }
 
 /** True after "last done" or "zadnji put", but not after "last bus" or "poslednji rok". */
@@ -44,7 +43,7 @@ function isCompletionDate(text: TokenizedText, date: DatePhrase, today: Calendar
   if (containsTag(words, 'start')) {
     return false;
   }
-  const [nextToken] = getClauseAfter(text.tokens, date.endIndex - 1);
+  const [nextToken] = getSegmentAfter(text.tokens, date.endIndex - 1);
   return (
     isPastDate(date.value, today) ||
     containsTag(words, 'lastDone') ||
@@ -58,8 +57,7 @@ function consumeContext(text: TokenizedText, date: DatePhrase): void {
   const introduction = getIntroduction(text, date);
   const precedingTokens = tokens.slice(0, date.startIndex - introduction.length);
   if (precedingTokens.some(isPlainWord)) {
-    const rest = takeWhile(getClauseAfter(tokens, date.endIndex - 1), token => !token.isConsumed);
-    consumeTokens([...introduction, ...rest]);
+    consumeTokens([...introduction, ...getSegmentAfter(tokens, date.endIndex - 1)]);
     return;
   }
   const markerIndex = introduction.findIndex(token => hasTag(token, 'lastDone'));

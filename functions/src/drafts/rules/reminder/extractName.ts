@@ -1,13 +1,10 @@
 import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
 import { MAX_NAME_LENGTH } from '../../../../../src/domain/items/limits';
+import { consumeAsides } from '../tokens/consumeAsides';
 import { formatName } from '../tokens/formatName';
-import { consumeAsides, listSegments } from '../tokens/segments';
-import { consumeTagged, hasTag, isFunctionWord, type Token, type Word } from '../tokens/token';
-
-function hasContent(segment: Token[]): boolean {
-  return segment.some(token => !isFunctionWord(token) && !hasTag(token, 'commandPart'));
-}
+import { listSegments } from '../tokens/segments';
+import { consumeTagged, hasContent, hasTag, type Token, type Word } from '../tokens/token';
 
 /** Drops trailing fillers, and the punctuation that led to the removed phrase. */
 function trimSegmentEnd(segment: Token[]): Token[] {

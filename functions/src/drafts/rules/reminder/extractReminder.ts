@@ -4,10 +4,11 @@ import { resolveDate } from '../dateExpression';
 import { convertToDays } from '../duration';
 import type { TokenizedText } from '../tokens/token';
 import { extractCalendarRule } from './extractCalendarRule';
-import { extractDue, extractTime } from './extractDue';
+import { extractDue } from './extractDue';
 import { extractFrequency } from './extractFrequency';
 import { extractLastDone } from './extractLastDone';
 import { extractName } from './extractName';
+import { extractTime } from './extractTime';
 
 /** Each step consumes the tokens that it reads, so their order matters and the name comes last. */
 export function extractReminder(text: TokenizedText, now: DeviceTime): ExtractedReminder {

@@ -1,4 +1,4 @@
-import { consumeTokens, type Token, type TokenizedText } from './token';
+import { consumeTokens, isPlainWord, type Token, type TokenizedText } from './token';
 import { type PhraseParser, TokenCursor } from './TokenCursor';
 
 export interface Phrase<Value> {
@@ -18,7 +18,9 @@ export function findPhrases<Value>(
   const cursor = new TokenCursor(text, 0);
   while (cursor.index < text.tokens.length) {
     const startIndex = cursor.index;
-    const value = cursor.current && cursor.attempt(parser);
+    // Every phrase starts with a number or a vocabulary word.
+    const value =
+      cursor.current && !isPlainWord(cursor.current) ? cursor.attempt(parser) : undefined;
     if (value === undefined) {
       cursor.index++;
     } else {

@@ -1,8 +1,6 @@
 import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
-import { consumeTagged, consumeTokens, hasTag, type Token } from './token';
-
-const MAX_GREETING_WORD_COUNT = 3;
+import type { Token } from './token';
 
 /** Returns the runs of adjacent unconsumed tokens. A run also ends where `isBoundary` holds. */
 export function listSegments(
@@ -31,19 +29,12 @@ export function getClauseAfter(tokens: Token[], index: number): Token[] {
   return takeWhile(tokens.slice(index + 1), token => !tokens[token.index - 1]?.endsClause);
 }
 
-/** Consumes what is addressed to the reader: "remind me", "please", "Dear Ana", "not sure when". */
-export function consumeAsides(tokens: Token[]): void {
-  consumeTagged(tokens, 'command', 'courtesy');
-  for (const token of tokens) {
-    if (hasTag(token, 'remark') && token.index > 0) {
-      consumeTokens([token, ...getClauseAfter(tokens, token.index)]);
-    }
-    const startsSentence = tokens[token.index - 1]?.separator !== ' ';
-    if (hasTag(token, 'greeting') && startsSentence) {
-      const greeting = [token, ...getClauseAfter(tokens, token.index)];
-      const isOwnClause =
-        greeting.length <= MAX_GREETING_WORD_COUNT && greeting.length < tokens.length;
-      consumeTokens(isOwnClause ? greeting : [token]);
-    }
-  }
+/** Returns the unconsumed tokens directly before `index` in its clause. */
+export function getSegmentBefore(tokens: Token[], index: number): Token[] {
+  return takeRightWhile(getClauseBefore(tokens, index), token => !token.isConsumed);
+}
+
+/** Returns the unconsumed tokens directly after `index` in its clause. */
+export function getSegmentAfter(tokens: Token[], index: number): Token[] {
+  return takeWhile(getClauseAfter(tokens, index), token => !token.isConsumed);
 }

@@ -51,6 +51,11 @@ export function isFunctionWord(token: Token): boolean {
   return hasTag(token, 'article', 'preposition', 'filler', 'opener');
 }
 
+/** True when a token could be part of a name. */
+export function hasContent(tokens: Token[]): boolean {
+  return tokens.some(token => !isFunctionWord(token) && !hasTag(token, 'commandPart'));
+}
+
 export function isFollowedBy(word: Word | undefined, punctuation: string): boolean {
   return word !== undefined && word.separator.trimStart().startsWith(punctuation);
 }

@@ -96,9 +96,19 @@ function createToken(term: Term, index: number, terms: Term[]): Token {
     endsClause: endsSentence || CLAUSE_BREAK_PATTERN.test(separator),
     isInVocabulary: meaning !== undefined,
     isConsumed: false,
-    tags: [],
-    number: NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : undefined,
-    ...meaning,
+    // Every field is listed so that all tokens share one object shape, which V8 reads faster.
+    tags: meaning?.tags ?? [],
+    number: NUMBER_PATTERN.test(text) ? Number(text.replace(',', '.')) : meaning?.number,
+    ordinal: meaning?.ordinal,
+    count: meaning?.count,
+    month: meaning?.month,
+    weekday: meaning?.weekday,
+    recurringWeekday: meaning?.recurringWeekday,
+    namedHour: meaning?.namedHour,
+    dayOffset: meaning?.dayOffset,
+    dayPart: meaning?.dayPart,
+    unit: meaning?.unit,
+    frequency: meaning?.frequency,
   };
 }
 

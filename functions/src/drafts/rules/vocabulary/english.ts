@@ -132,7 +132,8 @@ export const ENGLISH = {
     clockUnit: "o'clock, oclock, h, hrs, sharp, ish",
     minutesPast: 'past, after',
     to: 'to, till, until',
-    wakeUp: 'wake, get up, alarm, breakfast',
+    morningEvent: 'wake, get up, breakfast',
+    eveningEvent: 'dinner, supper, drinks, cinema, concert, theatre',
 
     // Recurrence
     every: 'every, each, evry, evey, ev, every single',
@@ -151,7 +152,7 @@ export const ENGLISH = {
     oneTime: 'just once, only once, one off, one time',
     lastDone: 'last, last time, last one, most recent, most recently, previous, previously',
     pastTense: `did, done, was, were, had, went, took, gave, got, put, paid, made, fed, sent,
-      bought, this morning, just now`,
+      bought, this morning, just now, since`,
     start: 'start, starts, starting, beginning, begins, from, next, next one, first one, due',
 
     // Requests and messages
@@ -159,15 +160,17 @@ export const ENGLISH = {
       do not forget, don't let me forget, dont let me forget, ping me, nudge me, notify me,
       alert me, tell me, note to self, todo, friendly reminder`,
     /** Dropped when nothing else stands beside it: "set a" before "reminder". */
-    commandPart: 'set, set up, add, create, make, new, give, save, keep, track, log, alarm, timer',
+    commandPart: `set, set up, add, create, make, new, give, save, keep, track, log, alarm, timer,
+      date, time, when`,
     courtesy: 'please, pls, plz, thanks, thank you, thx, fyi',
     greeting: 'hi, hello, hey, dear',
     /** Starts an aside that runs to the end of its clause. */
     remark: `can't, cant, cannot, don't know, dont know, don't remember, dont remember, not sure,
-      no idea, no clue, unsure, dunno, forgot, lost, i think, no date, date tbc, date tbd, tbc, tbd,
-      need to check, whichever`,
+      no idea, no clue, unsure, dunno, forgot, lost, i think, no date, date tbc, date tbd, tbc,
+      tbd, whichever`,
     task: `call, ring, email, ask, check, claim, return, register, renew, extend, send, take, buy,
-      pay, cancel, collect, pick up, find, book, contact, submit, file, appointment, meeting`,
+      pay, cancel, collect, pick up, find, book, contact, submit, file, appointment, meeting,
+      repeat prescription`,
 
     // Purchases
     warranty: 'warranty, warranties, warrantee, warr, wty, wrnty, guarantee, guaranteed, gtee',

@@ -3,7 +3,7 @@ import takeWhile from 'lodash/takeWhile';
 import { parseTime } from '../grammar/parseTime';
 import { parsePrice, parseQuantity, parseReference } from '../grammar/receiptDetails';
 import { consumeAll, consumePhrase, findPhrases } from '../tokens/phrases';
-import { consumeAsides } from '../tokens/segments';
+import { consumeAsides } from '../tokens/consumeAsides';
 import {
   consumeTagged,
   hasTag,
