@@ -21,6 +21,10 @@
         max-width: 430px;
         margin-inline: auto !important;
       }
+      /* A multiline TextInput grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>
