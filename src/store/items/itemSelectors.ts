@@ -7,7 +7,7 @@ import {
   selectRecordById,
   selectServerRecords,
 } from '../records/recordsSlice';
-import { selectSyncState } from '../sync/syncSlice';
+import { selectHasReceivedItems, selectSyncState } from '../sync/syncSlice';
 import type { RootState } from '../types';
 
 export type ListStatus = 'loading' | 'ready' | 'error';
@@ -52,10 +52,9 @@ export function selectItemById(state: RootState, id: string): Item | undefined {
  * while the server cannot answer; `retrySync` asks again.
  */
 export function selectListStatus(state: RootState): ListStatus {
-  const { cursors, subscriptionStatus } = selectSyncState(state);
-  const hasServerAnswered = cursors.reminder !== undefined && cursors.warranty !== undefined;
-  if (hasServerAnswered || selectItems(state).length > 0) {
+  if (selectHasReceivedItems(state) || selectItems(state).length > 0) {
     return 'ready';
   }
+  const { subscriptionStatus } = selectSyncState(state);
   return subscriptionStatus === 'failed' || !selectIsOnline(state) ? 'error' : 'loading';
 }

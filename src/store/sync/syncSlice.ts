@@ -61,6 +61,8 @@ export const syncSlice = createSlice({
       .addCase(sessionEnded, () => initialState),
   selectors: {
     selectSyncState: state => state,
+    /** True once the server has answered for both item types, in this launch or an earlier one. */
+    selectHasReceivedItems: ({ cursors }) => 'reminder' in cursors && 'warranty' in cursors,
   },
 });
 
@@ -71,4 +73,4 @@ export const {
   cursorsAdvanced,
   cacheWriteFailed,
 } = syncSlice.actions;
-export const { selectSyncState } = syncSlice.selectors;
+export const { selectSyncState, selectHasReceivedItems } = syncSlice.selectors;
