@@ -1,6 +1,6 @@
-import { createHash } from 'node:crypto';
 import type { DocumentReference, Firestore, Query } from 'firebase-admin/firestore';
 import { type PushDevice, pushDeviceSchema } from '../../../src/domain/notifications/pushDevice';
+import { hashText } from './hashText';
 
 const COLLECTION_ID = 'pushRegistrations';
 /** The gateway accepts 100 notifications in one request. */
@@ -8,7 +8,7 @@ const MAX_DEVICE_COUNT = 100;
 
 /** The id derives from `token`, so a token belongs to one account at a time. */
 function getRegistrationReference(firestore: Firestore, token: string): DocumentReference {
-  return firestore.collection(COLLECTION_ID).doc(createHash('sha256').update(token).digest('hex'));
+  return firestore.collection(COLLECTION_ID).doc(hashText(token));
 }
 
 function queryRegistrations(firestore: Firestore, userId: string): Query {

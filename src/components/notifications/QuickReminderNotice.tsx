@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isNotificationEnabled } from '../../domain/notifications/isNotificationEnabled';
+import { isNotificationEnabled } from '../../domain/notifications/notificationSwitches';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { selectSettings } from '../../store/settings/settingsSelectors';

@@ -40,5 +40,5 @@ export const notifications = {
   lastDone_other: 'Last done {{count}} days ago.',
   summaryTitle_one: '{{count}} reminder is overdue',
   summaryTitle_other: '{{count}} reminders are overdue',
-  summaryOverflow: '{{names}} and {{remainingCount}} more',
+  summaryOverflow: 'and {{remainingCount}} more',
 } as const;

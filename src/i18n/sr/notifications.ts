@@ -46,5 +46,5 @@ export const notifications = {
   summaryTitle_one: '{{count}} podsetnik kasni',
   summaryTitle_few: '{{count}} podsetnika kasne',
   summaryTitle_other: '{{count}} podsetnika kasni',
-  summaryOverflow: '{{names}} i još {{remainingCount}}',
+  summaryOverflow: 'i još {{remainingCount}}',
 };

@@ -6,3 +6,7 @@ export function isNotificationEnabled(itemType: ItemType, settings: Settings): b
   const { notifyAll, notifyReminders, notifyWarranties } = settings;
   return notifyAll && (itemType === 'reminder' ? notifyReminders : notifyWarranties);
 }
+
+export function isOverdueSummaryEnabled(settings: Settings): boolean {
+  return settings.notifyOverdueSummary && isNotificationEnabled('reminder', settings);
+}
