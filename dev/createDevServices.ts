@@ -30,7 +30,7 @@ export function createDevServices(): Services {
     DateTimePicker: BrowserDateTimePicker,
     ...createDevAccountServices(firebaseClient),
     ...createDevExtensionServices(),
-    ...createDevNotificationServices(firebaseClient),
+    ...createDevNotificationServices(),
     ...createDevReceiptServices(firebaseClient),
     ...createDevTransferServices(),
   };

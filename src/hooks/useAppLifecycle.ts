@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { watchAuth } from '../store/account/watchAuth';
-import { watchNotifications } from '../store/notifications/watchNotifications';
 import { watchSharedText } from '../store/share/watchSharedText';
 import { restoreSession } from '../store/session/sessionThunks';
 import { watchDevice } from '../store/device/watchDevice';
@@ -15,7 +14,6 @@ export function useAppLifecycle(): void {
     const subscriptions = [
       dispatch(watchDevice()),
       dispatch(watchAuth()),
-      dispatch(watchNotifications()),
       dispatch(watchSharedText()),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
