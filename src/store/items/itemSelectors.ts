@@ -19,24 +19,24 @@ function hasSameItems(firstItems: Item[], secondItems: Item[]): boolean {
   );
 }
 
-const selectServerItems = createSelector([selectServerRecords], records =>
-  Object.values(records).filter(isItem),
-);
+const selectServerItems = createSelector([selectServerRecords], records => {
+  const items = Object.values(records).filter(isItem);
+  return { items, indexesById: new Map(items.map((item, index) => [item.id, index])) };
+});
 
 /**
  * Every reminder and warranty, in no particular order. An unchanged item keeps its identity, and so
  * does the array while no item changes.
  */
 export const selectItems: (state: RootState) => Item[] = createSelector(
-  [selectServerItems, selectServerRecords, selectPendingRecords],
-  (serverItems, serverRecords, pendingRecords) => {
-    const createdRecords = Object.values(pendingRecords).filter(
-      record => !serverRecords[record.id],
-    );
-    return serverItems
-      .map(item => pendingRecords[item.id] ?? item)
-      .concat(createdRecords)
-      .filter(isItem);
+  [selectServerItems, selectPendingRecords],
+  ({ items, indexesById }, pendingRecords) => {
+    // Replacing by index reads only the pending records, however long the list is.
+    const shownItems: (Item | null)[] = items.slice();
+    for (const record of Object.values(pendingRecords)) {
+      shownItems[indexesById.get(record.id) ?? shownItems.length] = isItem(record) ? record : null;
+    }
+    return shownItems.filter(item => item !== null);
   },
   { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: hasSameItems } },
 );
