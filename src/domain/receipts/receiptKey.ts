@@ -12,7 +12,7 @@ export function createReceiptKey(userId: string, itemId: string, uuid: string): 
   return `${getReceiptPrefix(userId, itemId)}${uuid}.jpg`;
 }
 
-export function parseReceiptKey(key: string): { userId: string; itemId: string } {
-  const [userId = '', itemId = ''] = key.split('/');
-  return { userId, itemId };
+export function parseReceiptKey(key: string): Record<'userId' | 'itemId' | 'fileName', string> {
+  const [userId = '', itemId = '', fileName = ''] = key.split('/');
+  return { userId, itemId, fileName };
 }

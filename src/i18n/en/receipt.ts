@@ -1,2 +1,56 @@
-// SCAFFOLD
-export const receipt = {} as const;
+export const receipt = {
+  title: 'Receipt',
+  photo: 'Receipt photo',
+  private: 'Only you can see it',
+  fromCamera: 'Camera',
+  fromGallery: 'Gallery',
+  replace: 'Replace the photo',
+  remove: 'Remove receipt',
+  savedPhoto: 'Saved photo',
+  newPhoto: 'New photo',
+  uploadsOnSave: 'Uploads when you save',
+  preparing: 'Preparing the photo…',
+  uploading: 'Uploading…',
+  offline:
+    'Adding a receipt needs a connection. You can save the warranty now and add the photo later.',
+  notSaved: 'Not saved yet: the receipt didn’t upload.',
+  fileStatus: {
+    ready: 'Available offline',
+    loading: 'Loading…',
+    offline: 'Not available offline',
+    failed: 'Couldn’t load the photo',
+  },
+  failure: {
+    galleryDenied: 'Navreme isn’t allowed to open your photos. Allow it in system settings.',
+    tooLarge: 'That photo is over {{limit}} MB even when compressed. Try another one.',
+    unreadable: 'That photo couldn’t be opened. Try another one.',
+    offline: 'The photo can’t upload offline. Reconnect, or remove it to save without a receipt.',
+    notConfigured: 'Receipt storage is not set up. Remove the photo to save without a receipt.',
+    uploadFailed: 'The photo didn’t upload. Everything you entered is still here.',
+  },
+  camera: {
+    title: 'Photograph the receipt',
+    close: 'Close camera',
+    takePhoto: 'Take photo',
+    torch: 'Torch',
+    review: 'Check that the store, the date and the product are easy to read.',
+    retake: 'Retake',
+    use: 'Use photo',
+    failed: 'The camera ran into a problem. Try again, or choose a photo from the gallery.',
+    deniedTitle: 'Camera access is off',
+    denied: 'To photograph a receipt, allow Navreme to use the camera in system settings.',
+    noCameraTitle: 'No camera found',
+    noCamera: 'This phone has no camera to use. Choose a photo from the gallery instead.',
+  },
+  scan: {
+    hint: 'Serbian fiscal receipt? Aim at its QR code to read the date and total.',
+    title: 'QR code read.',
+    values: 'Bought {{date}}, total {{total}}',
+  },
+  viewer: {
+    offline: 'Open this receipt once while you’re connected, and it stays on this phone.',
+    failed: 'Check your connection and try again.',
+    removedTitle: 'This receipt is gone',
+    removed: 'It was removed on another phone.',
+  },
+} as const;

@@ -1,2 +1,56 @@
-// SCAFFOLD
-export const receipt = {};
+export const receipt = {
+  title: 'Račun',
+  photo: 'Slika računa',
+  private: 'Vidite ga samo vi',
+  fromCamera: 'Kamera',
+  fromGallery: 'Galerija',
+  replace: 'Zamenite sliku',
+  remove: 'Ukloni račun',
+  savedPhoto: 'Sačuvana slika',
+  newPhoto: 'Nova slika',
+  uploadsOnSave: 'Šalje se kad sačuvate',
+  preparing: 'Slika se priprema…',
+  uploading: 'Slanje…',
+  offline:
+    'Za dodavanje računa potreban je internet. Sačuvajte garanciju, a sliku dodajte kasnije.',
+  notSaved: 'Još nije sačuvano: račun nije poslat.',
+  fileStatus: {
+    ready: 'Dostupan i bez interneta',
+    loading: 'Učitavanje…',
+    offline: 'Nije dostupan bez interneta',
+    failed: 'Slika nije učitana',
+  },
+  failure: {
+    galleryDenied: 'Navreme nema pristup vašim slikama. Dozvolite ga u podešavanjima telefona.',
+    tooLarge: 'Slika je i posle smanjivanja veća od {{limit}} MB. Izaberite drugu.',
+    unreadable: 'Ova slika ne može da se otvori. Izaberite drugu.',
+    offline: 'Nema interneta. Povežite se, ili uklonite sliku i sačuvajte garanciju bez računa.',
+    notConfigured: 'Čuvanje računa nije podešeno. Uklonite sliku i sačuvajte garanciju bez računa.',
+    uploadFailed: 'Slika nije poslata. Sve što ste uneli je i dalje tu.',
+  },
+  camera: {
+    title: 'Slikajte račun',
+    close: 'Zatvori kameru',
+    takePhoto: 'Slikaj',
+    torch: 'Lampa',
+    review: 'Proverite da li se jasno vide prodavnica, datum i proizvod.',
+    retake: 'Slikaj ponovo',
+    use: 'Upotrebi',
+    failed: 'Kamera ne radi kako treba. Pokušajte ponovo ili izaberite sliku iz galerije.',
+    deniedTitle: 'Pristup kameri je isključen',
+    denied: 'Da biste slikali račun, dozvolite pristup kameri u podešavanjima telefona.',
+    noCameraTitle: 'Kamera nije pronađena',
+    noCamera: 'Na ovom telefonu nema dostupne kamere. Izaberite sliku iz galerije.',
+  },
+  scan: {
+    hint: 'Usmerite kameru na QR kôd da očitate datum i iznos.',
+    title: 'QR kôd je očitan.',
+    values: 'Kupljeno {{date}}, ukupno {{total}}',
+  },
+  viewer: {
+    offline: 'Otvorite ovaj račun jednom dok imate internet i ostaće na telefonu.',
+    failed: 'Proverite internet vezu i pokušajte ponovo.',
+    removedTitle: 'Ovog računa više nema',
+    removed: 'Uklonjen je na drugom telefonu.',
+  },
+};

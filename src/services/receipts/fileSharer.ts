@@ -23,7 +23,8 @@ export const fileSharer: FileSharer = {
   },
   async sharePdf({ fileName, html }) {
     const path = await preparePath(fileName);
-    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS });
+    // Without `textZoom`, Android applies the system font scale to the page.
+    const { uri } = await printToFileAsync({ html, ...A4_SIZE_POINTS, textZoom: 100 });
     await moveFile(getFilePath(uri), path);
     await shareAsync(getFileUri(path), { mimeType: 'application/pdf' });
   },

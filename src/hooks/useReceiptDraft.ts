@@ -1,0 +1,136 @@
+import { useEffect, useRef, useState } from 'react';
+import type { Warranty } from '../domain/items/warranty';
+import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
+import { matchReceiptError } from '../domain/receipts/ReceiptError';
+import { prepareReceiptPhoto } from '../store/receipts/prepareReceiptPhoto';
+import { saveWithReceipt } from '../store/receipts/saveWithReceipt';
+import type { Photo } from '../types/receipts';
+import { useAppDispatch } from './useAppDispatch';
+import { useServices } from './useServices';
+
+export type ReceiptFailure =
+  'galleryDenied' | 'tooLarge' | 'unreadable' | 'offline' | 'notConfigured' | 'uploadFailed';
+
+export type ReceiptActivity =
+  | { status: 'idle' }
+  | { status: 'preparing' }
+  | { status: 'uploading'; progress: number }
+  | { status: 'failed'; failure: ReceiptFailure };
+
+interface DraftPhoto extends Photo {
+  /** The values of the fiscal QR code that the camera saw. */
+  purchase: FiscalPurchase | null;
+}
+
+/** Returns the URI of a temporary file, or null when the user cancels. */
+type GetSourceUri = () => Promise<string | null>;
+
+type SaveWarranty = (target: { itemId: string; receiptKey: string | null }) => Promise<unknown>;
+
+export interface ReceiptDraft {
+  /** The warranty's stored receipt, until the user removes it. `photo` takes precedence. */
+  storedKey: string | null;
+  /** A new photo, which stays on the phone until `submit`. */
+  photo: DraftPhoto | null;
+  activity: ReceiptActivity;
+  isBusy: boolean;
+  isDirty: boolean;
+  attachPhoto: (getSourceUri: GetSourceUri, purchase: FiscalPurchase | null) => Promise<void>;
+  removeReceipt: () => void;
+  /**
+   * Uploads a new photo and then calls `saveWarranty`, which must await its save. After a failed
+   * upload it calls nothing, and `activity` holds the failure.
+   */
+  submit: (saveWarranty: SaveWarranty) => Promise<void>;
+}
+
+/** Holds the receipt of a warranty form. `warranty` is read once, when the form opens. */
+export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
+  const dispatch = useAppDispatch();
+  const { device, photos } = useServices();
+  const [itemId] = useState(() => warranty?.id ?? device.createId());
+  const [initialKey] = useState(warranty?.receiptKey ?? null);
+  const [storedKey, setStoredKey] = useState(initialKey);
+  const [photo, setPhoto] = useState<DraftPhoto | null>(null);
+  const [activity, setActivity] = useState<ReceiptActivity>({ status: 'idle' });
+  const isMounted = useRef(false);
+
+  useEffect(() => {
+    isMounted.current = true;
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+
+  useEffect(
+    () => () => {
+      if (photo) {
+        photos.removeTemporaryFile(photo.uri);
+      }
+    },
+    [photo, photos],
+  );
+
+  async function attachPhoto(
+    getSourceUri: GetSourceUri,
+    purchase: FiscalPurchase | null,
+  ): Promise<void> {
+    try {
+      const sourceUri = await getSourceUri();
+      if (sourceUri === null) {
+        return;
+      }
+      setActivity({ status: 'preparing' });
+      const newPhoto = await dispatch(prepareReceiptPhoto(sourceUri));
+      if (!isMounted.current) {
+        await photos.removeTemporaryFile(newPhoto.uri);
+        return;
+      }
+      setPhoto({ ...newPhoto, purchase });
+      setActivity({ status: 'idle' });
+    } catch (error) {
+      const failure = matchReceiptError(error, 'galleryDenied', 'tooLarge') ?? 'unreadable';
+      setActivity({ status: 'failed', failure });
+    }
+  }
+
+  function removeReceipt(): void {
+    setPhoto(null);
+    setStoredKey(null);
+    setActivity({ status: 'idle' });
+  }
+
+  async function submit(saveWarranty: SaveWarranty): Promise<void> {
+    if (!photo) {
+      await saveWarranty({ itemId, receiptKey: storedKey });
+      return;
+    }
+    const onProgress = (progress: number): void => setActivity({ status: 'uploading', progress });
+    async function saveUnlessDiscarded(receiptKey: string): Promise<void> {
+      if (isMounted.current) {
+        await saveWarranty({ itemId, receiptKey });
+      }
+    }
+    try {
+      onProgress(0);
+      await dispatch(
+        saveWithReceipt({ itemId, photo, onProgress, saveWarranty: saveUnlessDiscarded }),
+      );
+      setActivity({ status: 'idle' });
+    } catch (error) {
+      const failure = matchReceiptError(error, 'offline', 'notConfigured') ?? 'uploadFailed';
+      setActivity({ status: 'failed', failure });
+    }
+  }
+
+  return {
+    storedKey,
+    photo,
+    activity,
+    isBusy: activity.status === 'preparing' || activity.status === 'uploading',
+    isDirty: photo !== null || storedKey !== initialKey,
+    attachPhoto,
+    removeReceipt,
+    submit,
+  };
+}
