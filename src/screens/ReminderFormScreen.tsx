@@ -1,4 +1,108 @@
-// SCAFFOLD
-export function ReminderFormScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { DueDatePreview } from '../components/form/DueDatePreview';
+import { FormTextField } from '../components/form/FormTextField';
+import { ItemFormLayout } from '../components/form/ItemFormLayout';
+import { ReminderOptions } from '../components/form/ReminderOptions';
+import { ScheduleSection } from '../components/form/ScheduleSection';
+import {
+  createReminderFormSchema,
+  getDraftReminderValues,
+  getSavedReminderValues,
+  getTextReminderValues,
+  isReminderIncomplete,
+  type ReminderFormValues,
+} from '../domain/forms/reminderForm';
+import type { DefaultsContext } from '../domain/forms/scheduleValues';
+import { getChangedFields } from '../domain/items/changedFields';
+import type { ReminderFields } from '../domain/items/reminder';
+import { useDefaultsContext } from '../hooks/useDefaultsContext';
+import { useEditedItem } from '../hooks/useEditedItem';
+import { type FormTarget, useFormExit } from '../hooks/useFormExit';
+import { useSaveChange } from '../hooks/useSaveChange';
+import { useValidationContext } from '../hooks/useValidationContext';
+import { createReminder, updateReminder } from '../store/items/itemThunks';
+import type { ReminderFormSource, RootScreenProps } from '../types/navigation';
+
+function getSourceValues(
+  source: ReminderFormSource | undefined,
+  context: DefaultsContext,
+): ReminderFormValues {
+  if (source?.mode === 'text') {
+    return getTextReminderValues(source.text, context);
+  }
+  if (source?.mode === 'date') {
+    return getDraftReminderValues({ kind: 'oneTime', dueDate: source.date }, context);
+  }
+  const draft = source?.mode === 'review' ? source.draft : undefined;
+  return getDraftReminderValues(draft?.type === 'reminder' ? draft.fields : {}, context);
+}
+
+export function ReminderFormScreen({
+  route: { params: source },
+}: RootScreenProps<'ReminderForm'>): ReactNode {
+  const { t } = useTranslation();
+  const saveChange = useSaveChange();
+  const defaultsContext = useDefaultsContext();
+  const validationContext = useValidationContext();
+  const { initialItem, isDeleted } = useEditedItem(source);
+  const saved = initialItem?.type === 'reminder' ? initialItem : undefined;
+  const target: FormTarget = { type: 'reminder', source, isDeleted };
+
+  const schema = useMemo(
+    () => createReminderFormSchema(saved, validationContext),
+    [saved, validationContext],
+  );
+  const { control, formState, getValues, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: saved
+      ? getSavedReminderValues(saved, defaultsContext)
+      : getSourceValues(source, defaultsContext),
+  });
+  const isIncomplete = useWatch({ control, compute: isReminderIncomplete });
+  const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'name');
+  const { guard, closeAfterSave, switchType } = useFormExit(target, formState.isDirty);
+
+  const submit = handleSubmit(async fields => {
+    const { isSaved } = await saveChange<unknown>(
+      saved && !isDeleted
+        ? updateReminder(saved.id, getChangedFields<ReminderFields>(saved, fields))
+        : createReminder(fields),
+    );
+    if (isSaved) {
+      closeAfterSave();
+    }
+  });
+
+  return (
+    <ItemFormLayout
+      target={target}
+      guard={guard}
+      isIncomplete={isIncomplete}
+      isBusy={formState.isSubmitting}
+      onSubmit={submit}
+      onSwitchType={() => switchType(getValues('name'), hasOtherInput)}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('form.name')}
+        placeholder={t('form.namePlaceholder')}
+        autoFocus={source === undefined || source.mode === 'date'}
+        isRequired
+      />
+      <ScheduleSection control={control} />
+      <DueDatePreview control={control} saved={isDeleted ? undefined : saved} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('form.notes')}
+        placeholder={t('common.optional')}
+        multiline
+      />
+      <ReminderOptions control={control} />
+    </ItemFormLayout>
+  );
 }

@@ -1,4 +1,117 @@
-// SCAFFOLD
-export function WarrantyFormScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useMemo } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormDateField } from '../components/form/FormDateField';
+import { FormTextField } from '../components/form/FormTextField';
+import { ItemFormLayout } from '../components/form/ItemFormLayout';
+import { WarrantyLengthSection } from '../components/form/WarrantyLengthSection';
+import { WarrantyOptions } from '../components/form/WarrantyOptions';
+import {
+  createWarrantyFormSchema,
+  getDraftWarrantyValues,
+  getSavedWarrantyValues,
+  isWarrantyIncomplete,
+} from '../domain/forms/warrantyForm';
+import { getChangedFields } from '../domain/items/changedFields';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { useEditedItem } from '../hooks/useEditedItem';
+import { type FormTarget, useFormExit } from '../hooks/useFormExit';
+import { useSaveChange } from '../hooks/useSaveChange';
+import { useValidationContext } from '../hooks/useValidationContext';
+import { selectToday } from '../store/clock/clockSlice';
+import { selectDefaultCurrency } from '../store/forms/selectDefaultCurrency';
+import { createWarranty, updateWarranty } from '../store/items/itemThunks';
+import type { RootScreenProps } from '../types/navigation';
+
+export function WarrantyFormScreen({
+  route: { params: source },
+}: RootScreenProps<'WarrantyForm'>): ReactNode {
+  const { t } = useTranslation();
+  const saveChange = useSaveChange();
+  const today = useAppSelector(selectToday);
+  const currency = useAppSelector(selectDefaultCurrency);
+  const validationContext = useValidationContext();
+  const { initialItem, isDeleted } = useEditedItem(source);
+  const saved = initialItem?.type === 'warranty' ? initialItem : undefined;
+  const draftFields =
+    source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
+  const target: FormTarget = { type: 'warranty', source, isDeleted };
+
+  const schema = useMemo(
+    () => createWarrantyFormSchema(saved, validationContext),
+    [saved, validationContext],
+  );
+  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: saved
+      ? getSavedWarrantyValues(saved, currency)
+      : getDraftWarrantyValues(draftFields, today, currency),
+  });
+  const isIncomplete = useWatch({ control, compute: isWarrantyIncomplete });
+  const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'product');
+  const isPurchaseDateDefault =
+    !formState.touchedFields.purchaseDate && !saved && !draftFields.purchaseDate;
+  const { guard, closeAfterSave, switchType } = useFormExit(target, formState.isDirty);
+
+  const submit = handleSubmit(async fields => {
+    const { isSaved } = await saveChange<unknown>(
+      saved && !isDeleted
+        ? updateWarranty(saved.id, getChangedFields(saved, fields))
+        : createWarranty({ ...fields, receiptKey: null }),
+    );
+    if (isSaved) {
+      closeAfterSave();
+    }
+  });
+
+  return (
+    <ItemFormLayout
+      target={target}
+      guard={guard}
+      isIncomplete={isIncomplete}
+      isBusy={formState.isSubmitting}
+      onSubmit={submit}
+      onSwitchType={() => switchType(getValues('product'), hasOtherInput)}
+    >
+      <FormTextField
+        control={control}
+        name="product"
+        label={t('form.product')}
+        placeholder={t('form.productPlaceholder')}
+        autoFocus={source === undefined}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('store')}
+        isRequired
+      />
+      <FormTextField
+        control={control}
+        name="store"
+        label={t('form.store')}
+        placeholder={t('common.optional')}
+        autoCapitalize="words"
+      />
+      <FormDateField
+        control={control}
+        name="purchaseDate"
+        label={t('form.purchaseDate')}
+        maxDate={today}
+        warning={
+          source?.mode === 'review' && isPurchaseDateDefault
+            ? t('form.purchaseDateHint')
+            : undefined
+        }
+      />
+      <WarrantyLengthSection control={control} />
+      <FormTextField
+        control={control}
+        name="notes"
+        label={t('form.notes')}
+        placeholder={t('common.optional')}
+        multiline
+      />
+      <WarrantyOptions control={control} />
+    </ItemFormLayout>
+  );
 }

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getAverageIntervalDays } from '../../domain/history/completionIntervals';
+import type { Reminder } from '../../domain/items/reminder';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLanguage } from '../../hooks/useLanguage';
+import { formatRelativeDate } from '../../i18n/formatRelativeDate';
+import { formatInterval, formatSchedule } from '../../i18n/formatSchedule';
+import { selectToday } from '../../store/clock/clockSlice';
+import { selectCompletions } from '../../store/history/historySelectors';
+import { RowGroup } from '../common';
+import { DetailRow } from './DetailRow';
+import { HistorySection } from './HistorySection';
+import { NotesCard } from './NotesCard';
+import { SnoozeBanner } from './SnoozeBanner';
+import { UrgentDaysRow } from './UrgentDaysRow';
+
+interface ReminderDetailsProps {
+  reminder: Reminder;
+}
+
+export function ReminderDetails({ reminder }: ReminderDetailsProps): ReactNode {
+  const { id, lastDoneAt, urgentDays, notes } = reminder;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useAppSelector(selectToday);
+  const completions = useAppSelector(state => selectCompletions(state, id));
+  const isRepeating = reminder.kind === 'repeating';
+  const averageDays = isRepeating ? getAverageIntervalDays(completions) : null;
+
+  return (
+    <>
+      <SnoozeBanner reminder={reminder} />
+      <RowGroup>
+        <DetailRow
+          label={t('detail.repeats')}
+          value={isRepeating ? formatSchedule(reminder, language) : t('detail.noRepeat')}
+        />
+        <DetailRow
+          label={isRepeating ? t('form.lastDone') : t('detail.doneOn')}
+          value={
+            lastDoneAt ? formatRelativeDate(lastDoneAt, today, language) : t('detail.neverDone')
+          }
+        />
+        {averageDays !== null && (
+          <DetailRow label={t('detail.average')} value={formatInterval(averageDays, language)} />
+        )}
+        {urgentDays !== null && <UrgentDaysRow urgentDays={urgentDays} />}
+      </RowGroup>
+      {notes !== null && <NotesCard notes={notes} />}
+      <HistorySection reminderId={id} />
+    </>
+  );
+}

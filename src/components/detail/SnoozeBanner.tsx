@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { deviceTimeZone } from '../../domain/dates/timeZone';
+import { getScheduledDate, getSnoozedDate } from '../../domain/items/dueDate';
+import type { Reminder } from '../../domain/items/reminder';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useSaveChange } from '../../hooks/useSaveChange';
+import { formatDate } from '../../i18n/formatDate';
+import { snoozeReminder } from '../../store/items/itemThunks';
+import { Banner } from '../common';
+
+interface SnoozeBannerProps {
+  reminder: Reminder;
+}
+
+/** Renders nothing unless the current cycle of `reminder` is snoozed. */
+export function SnoozeBanner({ reminder }: SnoozeBannerProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const saveChange = useSaveChange();
+  if (getSnoozedDate(reminder, deviceTimeZone) === null) {
+    return null;
+  }
+
+  const date = formatDate(getScheduledDate(reminder, deviceTimeZone), 'full', language);
+  return (
+    <Banner
+      tone="primary"
+      icon="alarm-snooze"
+      title={t('reminder.snooze.active')}
+      message={t('reminder.snooze.originalDate', { date })}
+      action={{
+        label: t('reminder.snooze.remove'),
+        onPress: () => saveChange(snoozeReminder(reminder.id, null)),
+      }}
+    />
+  );
+}

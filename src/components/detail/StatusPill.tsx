@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { getTintColor, Radius, Spacing } from '../../constants/theme';
+import { isLongExpired } from '../../domain/countdown/warrantyCountdown';
+import { deviceTimeZone } from '../../domain/dates/timeZone';
+import type { ItemSummary } from '../../domain/items/status';
+import { useAppSelector } from '../../hooks/useAppSelector';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
+import { formatStatusLabel } from '../../i18n/formatStatusLabel';
+import { selectNow } from '../../store/clock/clockSlice';
+import { AppText } from '../common';
+
+interface StatusPillProps {
+  summary: ItemSummary;
+}
+
+export function StatusPill({ summary }: StatusPillProps): ReactNode {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const language = useLanguage();
+  const now = useAppSelector(selectNow);
+  const tone = summary.color === 'neutral' ? 'primary' : summary.color;
+
+  function getLabel(): string {
+    if (summary.item.type === 'warranty' && summary.status === 'ok') {
+      return t('detail.underWarranty');
+    }
+    return isLongExpired(summary)
+      ? t('detail.expired')
+      : formatStatusLabel(summary, { language, now, timeZone: deviceTimeZone });
+  }
+
+  return (
+    <View style={[styles.pill, { backgroundColor: getTintColor(colors, tone) }]}>
+      <AppText variant="captionStrong" color={tone}>
+        {getLabel()}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    alignSelf: 'flex-start',
+    paddingHorizontal: Spacing.sm + 2,
+    paddingVertical: Spacing.xs,
+    borderRadius: Radius.button,
+  },
+});

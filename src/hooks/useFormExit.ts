@@ -1,0 +1,68 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { showToast } from '../components/common/showToast';
+import { switchDraftType } from '../domain/forms/switchDraftType';
+import type { ItemType } from '../domain/items/item';
+import { entryTextChanged, selectEntryText } from '../store/entry/entrySlice';
+import type { ReminderFormSource } from '../types/navigation';
+import { useAppDispatch } from './useAppDispatch';
+import { useAppSelector } from './useAppSelector';
+import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
+import { useLanguage } from './useLanguage';
+
+const OTHER_FORM_ROUTES = { reminder: 'WarrantyForm', warranty: 'ReminderForm' } as const;
+
+export interface FormTarget {
+  type: ItemType;
+  source: ReminderFormSource | undefined;
+  /** True when another phone deleted the edited item, so that Save creates a new one. */
+  isDeleted: boolean;
+}
+
+interface FormExit {
+  guard: DiscardGuard;
+  closeAfterSave: () => void;
+  /** Opens the other type's form with `name`. It asks first when `hasOtherInput` would be lost. */
+  switchType: (name: string, hasOtherInput: boolean) => void;
+}
+
+function getSourceText(source: ReminderFormSource | undefined): string {
+  if (source?.mode === 'review') {
+    return source.draft.sourceText;
+  }
+  return source?.mode === 'text' ? source.text : '';
+}
+
+/** The ways to leave a reminder or warranty form. */
+export function useFormExit(
+  { type, source, isDeleted }: FormTarget,
+  hasUnsavedInput: boolean,
+): FormExit {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const language = useLanguage();
+  const entryText = useAppSelector(selectEntryText);
+  const guard = useDiscardGuard(hasUnsavedInput);
+  const sourceText = getSourceText(source);
+
+  function closeAfterSave(): void {
+    if (entryText.trim() === sourceText.trim()) {
+      dispatch(entryTextChanged(''));
+    }
+    guard.allowRemoval();
+    // The detail of a deleted item lies beneath the form.
+    navigation.dispatch(isDeleted ? StackActions.popToTop() : StackActions.pop());
+    showToast(t(`form.${type}.saved`));
+  }
+
+  function switchType(name: string, hasOtherInput: boolean): void {
+    if (!hasOtherInput) {
+      guard.allowRemoval();
+    }
+    const draft = switchDraftType(type, name, { sourceText, language });
+    navigation.dispatch(StackActions.replace(OTHER_FORM_ROUTES[type], { mode: 'review', draft }));
+  }
+
+  return { guard, closeAfterSave, switchType };
+}
