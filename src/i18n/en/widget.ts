@@ -1,2 +1,6 @@
-// SCAFFOLD
-export const widget = {} as const;
+export const widget = {
+  empty: 'Nothing is due.',
+  signedOut: 'Sign in to see what’s due.',
+  openApp: 'Open Navreme to see what’s due.',
+  sharedTextKept: 'The shared text is waiting on Home.',
+} as const;

@@ -1,2 +1,6 @@
-// SCAFFOLD
-export const widget = {};
+export const widget = {
+  empty: 'Trenutno nemate rokova.',
+  signedOut: 'Prijavite se da vidite šta je na redu.',
+  openApp: 'Otvorite Navreme da vidite šta je na redu.',
+  sharedTextKept: 'Podeljeni tekst vas čeka na Početnoj.',
+};

@@ -1,4 +1,1 @@
-// SCAFFOLD
-export function createTestExtensionServices() {
-  return {};
-}
+export { createFakeExtensionServices as createTestExtensionServices } from '../../../dev/fakes/extensionServices';
