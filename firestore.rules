@@ -29,8 +29,9 @@ service cloud.firestore {
       return value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
     }
 
+    // The schemas count an emoji as one character and size() as two, so each is replaced first.
     function isText(value, maxLength) {
-      return value is string && value.size() <= maxLength;
+      return value is string && value.replace('.', 'x').size() <= maxLength;
     }
 
     function isName(value) {

@@ -14,11 +14,14 @@ import {
 } from 'firebase/firestore';
 import type { Completion } from '../domain/items/completion';
 import { getCollectionPath } from '../domain/records/documents';
-import { isCompletion } from '../domain/records/syncedRecord';
+import {
+  isCompletion,
+  type SyncedRecord,
+  syncedRecordSchema,
+} from '../domain/records/syncedRecord';
 import type { Unsubscribe } from '../types/device';
 import type { RecordSubscription, RemoteStore } from '../types/sync';
 import type { FirebaseClient } from './firebaseClient';
-import { parseDocuments } from './parseDocuments';
 import { runRecordTransaction } from './runRecordTransaction';
 
 const MICROSECONDS_PER_SECOND = 1_000_000;
@@ -33,6 +36,17 @@ function getCursorTimestamp(cursor: number): Timestamp {
     Math.floor(cursor / MICROSECONDS_PER_SECOND),
     (cursor % MICROSECONDS_PER_SECOND) * NANOSECONDS_PER_MICROSECOND,
   );
+}
+
+/** An invalid document is logged and omitted, so that the others still sync. */
+function parseDocuments(documents: QueryDocumentSnapshot[]): SyncedRecord[] {
+  return documents.flatMap(document => {
+    const result = syncedRecordSchema.safeParse(document.data());
+    if (!result.success) {
+      console.warn(`document ${document.ref.path} is not a valid record`, result.error);
+    }
+    return result.data ?? [];
+  });
 }
 
 function subscribeToChanges(records: Query, subscription: RecordSubscription): Unsubscribe {

@@ -8,12 +8,16 @@ import {
 } from 'firebase/firestore';
 import unionBy from 'lodash/unionBy';
 import pTimeout from 'p-timeout';
+import { ZodError } from 'zod';
 import { deviceTimeZone } from '../domain/dates/timeZone';
 import { createDocumentData, getDocumentPath } from '../domain/records/documents';
-import type { RecordKey, SyncedRecord } from '../domain/records/syncedRecord';
+import {
+  type RecordKey,
+  type SyncedRecord,
+  syncedRecordSchema,
+} from '../domain/records/syncedRecord';
 import type { TransactionResult } from '../types/sync';
 import type { FirebaseClient } from './firebaseClient';
-import { parseDocuments } from './parseDocuments';
 
 /** The SDK never times out a transaction on a stalled connection. */
 const TRANSACTION_TIMEOUT_MS = 20_000;
@@ -35,7 +39,9 @@ export async function runRecordTransaction(
   async function updateRecords(transaction: Transaction): Promise<SyncedRecord[]> {
     const documents = await Promise.all(keys.map(key => transaction.get(getReference(key))));
     hasReadAccess = true;
-    const existingRecords = parseDocuments(documents);
+    const existingRecords = documents
+      .filter(document => document.exists())
+      .map(document => syncedRecordSchema.parse(document.data()));
     const writes = getWrites(existingRecords);
     for (const record of writes) {
       transaction.set(
@@ -55,7 +61,9 @@ export async function runRecordTransaction(
   } catch (error) {
     // A missing, expired or foreign session is denied too, but that says nothing about the data.
     const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
-    if (isDenied && hasReadAccess && auth.currentUser?.uid === userId) {
+    const isRefused = isDenied && hasReadAccess && auth.currentUser?.uid === userId;
+    // No retry can merge into an invalid document, and it must not block the rest of the queue.
+    if (isRefused || error instanceof ZodError) {
       return { status: 'refused' };
     }
     throw error;

@@ -49,7 +49,7 @@ export type TransactionResult =
 export interface RemoteStore {
   /**
    * Atomically reads the records of `keys` and writes the result of `getWrites`. The status is
-   * `refused` only when the rules refuse the data; a network or session failure rejects.
+   * `refused` only when the data is invalid; a network or session failure rejects.
    */
   runTransaction(
     userId: string,

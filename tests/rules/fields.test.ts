@@ -103,6 +103,7 @@ const VALID_OVERRIDES = {
   ],
   reminder: [
     { name: LONGEST_NAME, notes: LONGEST_NOTES },
+    { name: '🔧'.repeat(MAX_NAME_LENGTH), notes: '🔧\n'.repeat(MAX_NOTES_LENGTH / 2) },
     ...varyField('intervalDays', [1, MAX_INTERVAL_DAYS]),
     ...varyField('calendarRule', getRulesAtLimit(0)),
     { lastDoneAt: null },

@@ -88,6 +88,12 @@ describe('runTransaction', () => {
     expect(await commitReminder(client, { intervalDays: 0 })).toEqual({ status: 'refused' });
   });
 
+  it('reports a refusal when the stored document is invalid', async () => {
+    await seedRecords(user.uid, { items: [buildReminder({ id: 'invalid', name: '' })] });
+
+    expect(await commitReminder(client, { id: 'invalid' })).toEqual({ status: 'refused' });
+  });
+
   it('reports no refusal without a session', async () => {
     await expect(commitReminder(createSignedOutClient())).rejects.toMatchObject(PERMISSION_DENIED);
   });

@@ -76,20 +76,14 @@ export function loadMoreCompletions(reminderId: string): AppThunk<Promise<void>>
   };
 }
 
-/** Reloads the histories of those `reminderIds` that were viewed in this session. */
-export function reloadViewedHistories(reminderIds: string[]): AppThunk<Promise<void>> {
+/** Reloads each viewed history that failed to load, or whose reminder is in `changedIds`. */
+export function reloadHistories(changedIds: string[] = []): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    const requests = selectHistoryRequests(getState());
-    const viewedIds = reminderIds.filter(id => requests[id] && selectItemById(getState(), id));
-    await Promise.all(viewedIds.map(id => dispatch(loadCompletions(id))));
-  };
-}
-
-export function reloadFailedHistories(): AppThunk<Promise<void>> {
-  return (dispatch, getState) => {
-    const requests = selectHistoryRequests(getState());
-    const failedIds = Object.keys(requests).filter(id => requests[id]?.status === 'error');
-    return dispatch(reloadViewedHistories(failedIds));
+    const loads = Object.entries(selectHistoryRequests(getState()))
+      .filter(([id, { status }]) => status === 'error' || changedIds.includes(id))
+      .filter(([id]) => selectItemById(getState(), id))
+      .map(([id]) => dispatch(loadCompletions(id)));
+    await Promise.all(loads);
   };
 }
 

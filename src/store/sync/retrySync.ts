@@ -1,4 +1,4 @@
-import { reloadFailedHistories } from '../history/historyThunks';
+import { reloadHistories } from '../history/historyThunks';
 import type { AppThunk } from '../types';
 import { flushPendingOps } from './flushPendingOps';
 import { selectSyncState, subscriptionRequested } from './syncSlice';
@@ -9,6 +9,6 @@ export function retrySync(): AppThunk<Promise<void>> {
     if (selectSyncState(getState()).subscriptionStatus === 'failed') {
       dispatch(subscriptionRequested());
     }
-    await Promise.all([dispatch(flushPendingOps()), dispatch(reloadFailedHistories())]);
+    await Promise.all([dispatch(flushPendingOps()), dispatch(reloadHistories())]);
   };
 }

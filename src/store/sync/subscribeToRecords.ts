@@ -4,7 +4,7 @@ import type { User } from '../../domain/records/user';
 import { buildCreateOp } from '../../sync/pendingOp';
 import type { Unsubscribe } from '../../types/device';
 import type { RecordChanges } from '../../types/sync';
-import { reloadViewedHistories } from '../history/historyThunks';
+import { reloadHistories } from '../history/historyThunks';
 import { applyServerUpdate } from '../records/applyServerUpdate';
 import { enqueueOps } from '../records/enqueueOps';
 import { selectRecordById } from '../records/recordsSlice';
@@ -43,7 +43,10 @@ export function subscribeToRecords(user: User): AppThunk<Unsubscribe> {
       if (type === 'settings' && isSessionCurrent()) {
         await initializeAccount();
       }
-      await dispatch(reloadViewedHistories(newRecords.map(record => record.id)));
+      // The SDK reconnects later than the network, so this is also when a failed load can succeed.
+      if (type === 'reminder') {
+        await dispatch(reloadHistories(newRecords.map(record => record.id)));
+      }
     }
 
     function reportFailure(): void {
