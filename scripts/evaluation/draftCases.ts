@@ -3,8 +3,7 @@ import path from 'node:path';
 import { z } from 'zod';
 import { draftRequestSchema } from '../../src/domain/drafts/draft';
 
-export const CASE_DIRECTORY = path.join(__dirname, 'cases');
-export const DEVELOPMENT_CASE_FILE = path.join(CASE_DIRECTORY, 'development.jsonl');
+export const DEVELOPMENT_CASE_FILE = path.join(__dirname, 'cases', 'development.jsonl');
 
 const draftCaseSchema = draftRequestSchema.extend({
   id: z.string(),

@@ -6,9 +6,9 @@ import { createDraftFunctions } from './draftFunctions';
 import { ruleExtractor } from './rules/ruleExtractor';
 
 jest.mock('firebase-functions/logger');
-jest.mock('../account/requireActiveUser', () => ({
-  requireActiveUser: async request => request.auth.uid,
-}));
+jest.mock('firebase-admin/firestore', () => ({ getFirestore: () => mockReadOnlyFirestore }));
+
+const mockReadOnlyFirestore = { doc: jest.fn(() => ({ get: async () => ({ exists: false }) })) };
 
 function createCaller(extractor) {
   const { parseDraft } = createDraftFunctions({ secrets: [], getExtractor: () => extractor });
@@ -64,4 +64,12 @@ describe('an extractor failure', () => {
 
 it('rejects with failed-precondition when no extractor is configured', async () => {
   await expect(createCaller(null)()).rejects.toMatchObject({ code: 'failed-precondition' });
+});
+
+it('uses Firestore only to read the deletion marker', async () => {
+  mockReadOnlyFirestore.doc.mockClear();
+
+  await createCaller(ruleExtractor)();
+
+  expect(mockReadOnlyFirestore.doc.mock.calls).toEqual([['deletedUsers/user-1']]);
 });

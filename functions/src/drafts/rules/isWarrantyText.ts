@@ -18,6 +18,12 @@ function statesRepetition(text: TokenizedText): boolean {
 export function isWarrantyText(text: TokenizedText, today: CalendarDate): boolean {
   const { tokens } = text;
   const length = findLength(text);
+  if (
+    !length &&
+    !containsTag(tokens, 'warranty', 'purchase', 'acquisition', 'new', 'receipt', 'currency')
+  ) {
+    return false;
+  }
   const dates = findPhrases(text, parseDate);
   const hasPastDate = dates.some(date => isPastDate(date.value, today));
   const hasFutureDate = dates.some(date => isFutureDate(date.value, today));

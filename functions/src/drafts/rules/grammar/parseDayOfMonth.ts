@@ -1,8 +1,11 @@
 import type { DateExpression } from '../dateExpression';
-import { hasTag, isNumeric } from '../tokens/token';
-import type { TokenCursor } from '../tokens/TokenCursor';
+import { hasTag, isNumeric, isPlainWord } from '../tokens/token';
+import { TokenCursor } from '../tokens/TokenCursor';
 import { hasDateCue, parsePeriodOffset } from './dateParts';
 import { parseOrdinal } from './numbers';
+
+/** "prvog", "28-og". */
+const SERBIAN_GENITIVE_PATTERN = /[oe]g$/;
 
 /** "end of the month", "do kraja sledećeg meseca". */
 function parseMonthEnd(cursor: TokenCursor): DateExpression | undefined {
@@ -13,29 +16,33 @@ function parseMonthEnd(cursor: TokenCursor): DateExpression | undefined {
   return monthOffset === undefined ? undefined : { kind: 'dayOfMonth', day: 'last', monthOffset };
 }
 
-/** An ordinal that names a day. In "on the 3rd floor" and "za 5. razred" it qualifies a noun. */
+/** True after "by", "every" or an "on" that opens the text, but not in "meet on the 3rd floor". */
+function hasDayPreposition(cursor: TokenCursor): boolean {
+  const offset = cursor.isAfter('article') ? -2 : -1;
+  const [precedingWord, preposition] = [cursor.peek(offset - 1), cursor.peek(offset)];
+  const opensText = !precedingWord || precedingWord.isConsumed || hasTag(precedingWord, 'command');
+  return hasTag(preposition, 'until', 'every') || (hasTag(preposition, 'on') && opensText);
+}
+
+/** An ordinal that names a day. In "Dad's 60th" and "za 5. razred" it does not. */
 function parseOrdinalDay(cursor: TokenCursor): DateExpression | undefined {
-  const isDigits = isNumeric(cursor.current);
-  const introducer = cursor.isAfter('article') ? cursor.peek(-2) : cursor.previous;
-  const hasCue = hasDateCue(cursor) || cursor.isAfter('article');
+  const start = new TokenCursor(cursor.text, cursor.index);
   const day = parseOrdinal(cursor);
   if (!day || day > 31) {
     return undefined;
   }
-  const isGenitive = /[oe]g$/.test(cursor.previous?.folded ?? '');
+  const isGenitive = SERBIAN_GENITIVE_PATTERN.test(cursor.previous?.folded ?? '');
   const monthOffset = parsePeriodOffset(cursor, 'months');
   if (monthOffset !== undefined || cursor.accept('ofMonth')) {
     return { kind: 'dayOfMonth', day, monthOffset };
   }
-  const beforeIntroducer = introducer && cursor.text.tokens[introducer.index - 1];
-  const opensText =
-    !beforeIntroducer || beforeIntroducer.isConsumed || hasTag(beforeIntroducer, 'command');
-  const isIntroduced =
-    hasTag(introducer, 'until', 'every') || (hasTag(introducer, 'on') && opensText);
-  const qualifiesNoun = cursor.isBeforePlainWord || cursor.isBeforeUnit;
-  const isDate = qualifiesNoun
-    ? (isDigits && isGenitive) || (isIntroduced && (isDigits || isGenitive))
-    : isGenitive || (hasCue && (isDigits || hasTag(introducer, 'on', 'until', 'every')));
+  const canQualifyNoun = cursor.isBeforePlainWord || cursor.isBeforeUnit;
+  const isDigits = isNumeric(start.current);
+  const hasPrefix = start.isAfter('article')
+    ? isDigits || !isPlainWord(start.peek(-2))
+    : isDigits && hasDateCue(start);
+  const cues = [isGenitive, isDigits, hasDayPreposition(start)];
+  const isDate = canQualifyNoun ? cues.filter(Boolean).length >= 2 : isGenitive || hasPrefix;
   return isDate ? { kind: 'dayOfMonth', day } : undefined;
 }
 

@@ -1,11 +1,13 @@
 import { type DateExpression, UNDETERMINED_DATE } from '../dateExpression';
-import { isFollowedBy } from '../tokens/token';
+import { containsTag, isFollowedBy, isNumeric } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import { hasDateCue, parseYear, skipYearWord, expandYear } from './dateParts';
 
 const ISO_DATE_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const FULL_DATE_PATTERN = /^(\d{1,2})([-/.])(\d{1,2})\2(\d{4}|\d{2})$/;
 const SHORT_DATE_PATTERN = /^(?!24\/7$)(\d{1,2})([/.])(\d{1,2})$/;
+/** A zero-padded part, or a slash beside two digits. */
+const DATE_LIKE_PATTERN = /\b0|\d\d\/|\/\d\d/;
 
 function createDate(day: number, month: number, year?: number): DateExpression | undefined {
   const isInRange = day >= 1 && day <= 31 && month >= 1 && month <= 12;
@@ -46,6 +48,16 @@ function parseSpacedDate(cursor: TokenCursor): DateExpression | undefined {
   return day && month ? createDate(day, month, cursor.attempt(parseYear)) : undefined;
 }
 
+/** "22/5", "25.03" and "zubar 17.3 u 12" are dates. "laptop 15.6" and "iOS 18.2" are not. */
+function isDateWithoutCue(cursor: TokenCursor, digits: string): boolean {
+  const { tokens, language } = cursor.text;
+  if (DATE_LIKE_PATTERN.test(digits)) {
+    return !cursor.isBeforePlainWord;
+  }
+  const endsSerbianClause = language === 'sr' && cursor.isAtClauseStart;
+  return (endsSerbianClause || cursor.isAt('at')) && !containsTag(tokens, 'warranty', 'purchase');
+}
+
 /** "15.3.", "on 22/5". Without context, "3/4", "2.1" and "u 10.05" are sizes, versions or times. */
 function parseShortDate(cursor: TokenCursor): DateExpression | undefined {
   const { previous } = cursor;
@@ -64,16 +76,16 @@ function parseShortDate(cursor: TokenCursor): DateExpression | undefined {
   const isTime =
     match[2] === '.' &&
     ((followsDay && !cursor.isAt('at')) || cursor.current?.dayPart !== undefined);
-  const hasTwoDigitPart = /\d\d/.test(match[0]);
-  const isDate = hasCue || cursor.isAt('at') || (hasTwoDigitPart && !cursor.isBeforePlainWord);
+  const isDate = hasCue || isDateWithoutCue(cursor, match[0]);
   return isDate && !isTime && !cursor.isBeforeUnit ? orderDate(cursor, match) : undefined;
 }
 
 export function parseNumericDate(cursor: TokenCursor): DateExpression | undefined {
   const isPrice = cursor.isAfter('currency') && cursor.previous?.separator === '';
-  const date = isPrice
-    ? undefined
-    : cursor.attempt(parseIsoDate, parseFullDate, parseShortDate, parseSpacedDate);
+  if (isPrice || !isNumeric(cursor.current)) {
+    return undefined;
+  }
+  const date = cursor.attempt(parseIsoDate, parseFullDate, parseShortDate, parseSpacedDate);
   if (date) {
     skipYearWord(cursor);
   }

@@ -9,6 +9,8 @@ import { parseOrdinal } from './numbers';
 
 /** Mid-2028, so that chrono-node accepts 29 February. `resolveDate` chooses the actual year. */
 const LEAP_YEAR_REFERENCE = new Date(2028, 6, 1);
+/** "twenty first of June". */
+const MAX_DATE_TOKEN_COUNT = 4;
 
 function parseDayNumber(cursor: TokenCursor): number | undefined {
   return parseOrdinal(cursor) ?? (Number(cursor.match(/^\d{1,2}$/)?.[0]) || undefined);
@@ -96,6 +98,10 @@ function parseSerbianDate(cursor: TokenCursor): DateExpression | undefined {
 
 /** A date with a month name and an optional year. */
 export function parseWrittenDate(cursor: TokenCursor): DateExpression | undefined {
+  const nextTokens = cursor.text.tokens.slice(cursor.index, cursor.index + MAX_DATE_TOKEN_COUNT);
+  if (!nextTokens.some(token => token.month)) {
+    return undefined;
+  }
   const date = cursor.text.language === 'en' ? parseEnglishDate(cursor) : parseSerbianDate(cursor);
   if (date?.kind !== 'dayOfYear' || date.year) {
     return date;

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
+import { type CalendarDate, parseCalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import type { CalendarRule } from '../../../../../src/domain/items/calendarRule';
 import { type DateExpression, resolveDate } from '../dateExpression';
 import { convertToDays, type Duration } from '../duration';
@@ -27,6 +27,19 @@ function extractStartDate(text: TokenizedText): DateExpression | undefined {
   return consumePhrase(date);
 }
 
+/**
+ * Returns the next `anchor` day. A rule for the 31st or the last day must start on a 31st; in a
+ * shorter month it starts on the previous one, so that this month's occurrence is not skipped.
+ */
+function resolveAnchor(anchor: DateExpression, today: CalendarDate): CalendarDate | undefined {
+  if (anchor.kind !== 'dayOfMonth') {
+    return resolveDate(anchor, today, 'future');
+  }
+  const day = anchor.day === 'last' ? 31 : anchor.day;
+  const isInCurrentMonth = day <= parseCalendarDate(today).daysInMonth();
+  return resolveDate({ ...anchor, day }, today, isInCurrentMonth ? 'future' : 'past');
+}
+
 /** Returns the fixed dates of a repetition that names a day: "every Tuesday", "svakog 1. u mesecu". */
 export function extractCalendarRule(
   text: TokenizedText,
@@ -34,11 +47,7 @@ export function extractCalendarRule(
   today: CalendarDate,
 ): CalendarRule | undefined {
   const statedStartDate = resolveDate(extractStartDate(text), today, 'future');
-  // Only a rule that starts on a 31st falls on the last day of every month.
-  const isMonthEnd = anchor?.kind === 'dayOfMonth' && anchor.day === 'last';
-  const startDate = anchor
-    ? resolveDate(isMonthEnd ? { ...anchor, day: 31 } : anchor, statedStartDate ?? today, 'future')
-    : statedStartDate;
+  const startDate = anchor ? resolveAnchor(anchor, statedStartDate ?? today) : statedStartDate;
   const interval = period && getRuleInterval(period);
   return interval && startDate ? { ...interval, startDate } : undefined;
 }

@@ -28,6 +28,7 @@ describe('the due date', () => {
     'dentist next week at 5pm',
     'buy 1/2 inch pipe',
     '30 minute workout',
+    'update to ios 18.2',
     'sledeće nedelje zvati majstora',
     'za par dana zvati majstora',
     'zubar 31.4.2027.',

@@ -71,6 +71,9 @@ export function extractLastDone(
   today: CalendarDate,
   isRepeating: boolean,
 ): DateExpression | undefined {
+  if (!isRepeating && !containsTag(text.tokens, 'lastDone')) {
+    return undefined;
+  }
   const lastDone = findPhrases(text, parseDate).find(
     date =>
       (hasExplicitMarker(text, date) || (isRepeating && isCompletionDate(text, date, today))) &&

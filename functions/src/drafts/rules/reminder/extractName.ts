@@ -2,9 +2,9 @@ import dropRightWhile from 'lodash/dropRightWhile';
 import dropWhile from 'lodash/dropWhile';
 import { MAX_NAME_LENGTH } from '../../../../../src/domain/items/limits';
 import { consumeAsides } from '../tokens/consumeAsides';
-import { formatName } from '../tokens/formatName';
+import { formatName, getClosingMark } from '../tokens/formatName';
 import { listSegments } from '../tokens/segments';
-import { consumeTagged, hasContent, hasTag, type Token, type Word } from '../tokens/token';
+import { consumeTagged, hasContent, hasTag, type Token } from '../tokens/token';
 
 /** Drops trailing fillers, and the punctuation that led to the removed phrase. */
 function trimSegmentEnd(segment: Token[]): Token[] {
@@ -13,14 +13,12 @@ function trimSegmentEnd(segment: Token[]): Token[] {
     token => hasTag(token, 'filler', 'article') && !isAcronym(token),
   );
   return tokens.map(token =>
-    token === tokens.at(-1)
-      ? { ...token, separator: `${token.separator.match(/^[)"“”]/) ?? ''} ` }
-      : token,
+    token === tokens.at(-1) ? { ...token, separator: `${getClosingMark(token)} ` } : token,
   );
 }
 
 /** "vitamin A", "IT". */
-function isAcronym({ text }: Word): boolean {
+function isAcronym({ text }: Token): boolean {
   return /^(A|IT)$/.test(text);
 }
 

@@ -55,6 +55,14 @@ describe('the calendar rule', () => {
     expect(fields).toMatchObject({ intervalDays, calendarRule: { interval, unit, startDate } });
   });
 
+  it('starts on the previous 31st for the last day of a 30-day month', async () => {
+    const { fields } = await parseWithRules('plata poslednjeg dana u mesecu', {
+      deviceDate: '2027-04-10T09:00:00+02:00',
+    });
+
+    expect(fields.calendarRule).toEqual({ interval: 1, unit: 'months', startDate: '2027-03-31' });
+  });
+
   it.each([
     'pay rent every month',
     'book club first monday of every month',

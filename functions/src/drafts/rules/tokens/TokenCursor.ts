@@ -1,5 +1,5 @@
 import type { Meaning, Tag } from '../vocabulary/vocabulary';
-import { hasTag, isPlainWord, type Token, type TokenizedText } from './token';
+import { hasAnyTag, isPlainWord, type Token, type TokenizedText } from './token';
 
 /** Reads one phrase at the cursor, or returns undefined. `TokenCursor.attempt` backtracks. */
 export type PhraseParser<Value> = (cursor: TokenCursor) => Value | undefined;
@@ -41,16 +41,16 @@ export class TokenCursor {
   }
 
   isAt(...tags: Tag[]): boolean {
-    return hasTag(this.current, ...tags);
+    return hasAnyTag(this.current, tags);
   }
 
   isAfter(...tags: Tag[]): boolean {
-    return hasTag(this.previous, ...tags);
+    return hasAnyTag(this.previous, tags);
   }
 
   /** Advances by one token if it has one of `tags`. */
   accept(...tags: Tag[]): boolean {
-    return this.advanceWith(this.isAt(...tags) || undefined) ?? false;
+    return this.advanceWith(hasAnyTag(this.current, tags) || undefined) ?? false;
   }
 
   /** Advances by one token if it has a value for `field`, and returns that value. */

@@ -26,8 +26,12 @@ export interface TokenizedText {
   language: Language;
 }
 
-export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {
+export function hasAnyTag(token: Token | undefined, tags: Tag[]): boolean {
   return token !== undefined && token.tags.some(tag => tags.includes(tag));
+}
+
+export function hasTag(token: Token | undefined, ...tags: Tag[]): boolean {
+  return hasAnyTag(token, tags);
 }
 
 export function containsTag(tokens: Token[], ...tags: Tag[]): boolean {
@@ -37,6 +41,10 @@ export function containsTag(tokens: Token[], ...tags: Tag[]): boolean {
 export function isCapitalized(word: Word | undefined): boolean {
   // The optional lower-case letter admits "iStyle" and "eBay".
   return word !== undefined && /^\p{Ll}?\p{Lu}/u.test(word.text);
+}
+
+export function isTitleCase(word: Word): boolean {
+  return /^\p{Lu}\p{Ll}/u.test(word.text);
 }
 
 export function isNumeric(word: Word | undefined): boolean {

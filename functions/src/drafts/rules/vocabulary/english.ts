@@ -97,7 +97,8 @@ export const ENGLISH = {
     /** A unit that means one of itself without a number. */
     singleUnit: 'quarter of an hour',
     /** Makes the number before it a size or a count. */
-    measure: 'inch, inches, cm, mm, km, mile, miles, mi, kg, lb, lbs, l, ml, mg, degrees, people, k',
+    measure: `inch, inches, cm, mm, km, mile, miles, mi, kg, lb, lbs, l, ml, mg, degrees, people,
+      k`,
     currency: '$, €, £, usd, eur, gbp, rsd, euro, euros, dollars, pounds, quid, bucks',
 
     // Dates
@@ -205,7 +206,8 @@ export const ENGLISH = {
     /** Introduces a store only before a proper name or after a purchase word. */
     weakStorePreposition: 'on, in, off',
     /** A buyer or recipient, so neither the product nor the store. */
-    person: 'mum, mom, dad, wife, husband, partner, son, daughter, kids, parents, friend, myself',
+    person: `mum, mom, dad, wife, husband, partner, son, daughter, kids, parents, friend, myself,
+      grandma, grandad, grandpa, brother, sister`,
     /** A place that is not a store. */
     notStore: 'home, work, kitchen, office, garage, drawer, box, us, room, bathroom, bedroom',
   },

@@ -7,6 +7,7 @@ import {
   isFollowedBy,
   isFunctionWord,
   isPlainWord,
+  isTitleCase,
   type Token,
   type TokenizedText,
 } from '../tokens/token';
@@ -22,7 +23,7 @@ interface ProductAndStore {
 
 /** A short name without digits. It must be capitalized if the writer capitalizes names at all. */
 function isStoreName(tokens: Token[], phrase: Token[]): boolean {
-  const usesCapitals = tokens.slice(1).some(token => /^\p{Lu}\p{Ll}/u.test(token.text));
+  const usesCapitals = tokens.slice(1).some(isTitleCase);
   const previous = tokens[(phrase[0]?.index ?? 0) - 1];
   const isComplement =
     hasTag(previous, 'preposition', 'article', 'filler') && !previous?.isConsumed;

@@ -10,6 +10,7 @@ import {
   isFollowedBy,
   isFunctionWord,
   isNumeric,
+  isTitleCase,
   type Token,
   type TokenizedText,
 } from '../tokens/token';
@@ -29,7 +30,7 @@ function readName(tokens: Token[], preposition: Token): Token[] {
     clause,
     token =>
       !token.isConsumed &&
-      (!isFunctionWord(token) || hasTag(token, 'and')) &&
+      (!isFunctionWord(token) || hasTag(token, 'and') || isTitleCase(token)) &&
       (token === clause[0] || !isFollowedBy(tokens[token.index - 1], ':')),
   );
   const name = dropRightWhile(words, isFunctionWord);

@@ -10,6 +10,7 @@ describe('the product and store', () => {
     ['Shop.co.uk order confirmation: Kindle 16GB, 1 year warranty', 'Kindle 16GB', 'Shop.co.uk'],
     ['juče kupljen usisivač u Gigatronu, garancija 2 godine', 'Usisivač', 'Gigatron'],
     ['Купио сам у Техноманији веш машину', 'Веш машина', 'Техноманија'],
+    ['usisivač kupljen u Mi Store', 'Usisivač', 'Mi Store'],
     ['kupila sam mašinu za kafu za 45000 din', 'Mašina za kafu', undefined],
     ['frižider Gorenje 5.3.2026. garancija 5 godina', 'Frižider Gorenje', undefined],
     ['gume Michelin 205/55 R16 kupljene 2.11.2026', 'Gume Michelin 205/55 R16', undefined],
@@ -31,6 +32,7 @@ describe('the purchase date', () => {
     ['kupili smo klimu 5. februara prošle godine', '2026-02-05'],
     ['AirPods bought 03/04/2026 1 year warranty', undefined],
     ['bought a kettle last week', undefined],
+    ['laptop hp 15.6 garancija 2 godine', undefined],
     ['televizor kupljen u decembru', undefined],
   ])('of "%s" is %s', async (text, expected) => {
     expect((await parseWithRules(text)).fields.purchaseDate).toBe(expected);
