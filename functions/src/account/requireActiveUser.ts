@@ -1,5 +1,11 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { type CallableRequest, HttpsError } from 'firebase-functions/https';
+import { getDeletionMarkerPath } from '../../../src/domain/account/deletion';
+
+export async function hasDeletionMarker(userId: string): Promise<boolean> {
+  const marker = await getFirestore().doc(getDeletionMarkerPath(userId)).get();
+  return marker.exists;
+}
 
 /** Returns the caller's uid, or throws `unauthenticated`. */
 export function requireSignedInUser(request: CallableRequest): string {
@@ -15,8 +21,7 @@ export function requireSignedInUser(request: CallableRequest): string {
  */
 export async function requireActiveUser(request: CallableRequest): Promise<string> {
   const userId = requireSignedInUser(request);
-  const marker = await getFirestore().doc(`deletedUsers/${userId}`).get();
-  if (marker.exists) {
+  if (await hasDeletionMarker(userId)) {
     throw new HttpsError('permission-denied', `user ${userId} is deleted`);
   }
   return userId;
