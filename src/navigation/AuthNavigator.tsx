@@ -1,21 +1,35 @@
-// SCAFFOLD
+import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Button, ScreenTitle, ScrollScreen, TextField } from '../components/common';
-import { useServices } from '../hooks/useServices';
+import { useAppSelector } from '../hooks/useAppSelector';
+import { CheckInboxScreen } from '../screens/CheckInboxScreen';
+import { EmailLinkScreen } from '../screens/EmailLinkScreen';
+import { PendingDeletionScreen } from '../screens/PendingDeletionScreen';
+import { RequestEmailScreen } from '../screens/RequestEmailScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { SignUpScreen } from '../screens/SignUpScreen';
+import { selectAccountState } from '../store/account/accountSlice';
+import type { AuthStackParamList } from '../types/authNavigation';
+import { useStackOptions } from './useStackOptions';
+
+const Stack = createStackNavigator<AuthStackParamList>();
 
 export function AuthNavigator(): ReactNode {
-  const { t } = useTranslation();
-  const { auth } = useServices();
-  const [email, setEmail] = useState('');
-  const [password, setPassword] = useState('');
+  const { isDeletionPending } = useAppSelector(selectAccountState);
+  const screenOptions = useStackOptions();
+
   return (
-    <ScrollScreen>
-      <ScreenTitle title="Navreme" />
-      <TextField label={t('auth.email')} value={email} onChangeText={setEmail} />
-      <TextField label={t('auth.password')} value={password} onChangeText={setPassword} />
-      <Button label={t('auth.signIn')} onPress={() => auth?.signInWithPassword(email, password)} />
-    </ScrollScreen>
+    <Stack.Navigator screenOptions={screenOptions}>
+      {isDeletionPending ? (
+        <Stack.Screen name="PendingDeletion" component={PendingDeletionScreen} />
+      ) : (
+        <>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="SignUp" component={SignUpScreen} />
+          <Stack.Screen name="RequestEmail" component={RequestEmailScreen} />
+          <Stack.Screen name="CheckInbox" component={CheckInboxScreen} />
+          <Stack.Screen name="EmailLink" component={EmailLinkScreen} />
+        </>
+      )}
+    </Stack.Navigator>
   );
 }

@@ -1,0 +1,44 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import type { TFunction } from 'i18next';
+import { fetchEmailedLink } from './emailedLinks';
+
+export function clickButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillTextbox(page: Page, name: string, text: string) {
+  return page.getByRole('textbox', { name, exact: true }).fill(text);
+}
+
+/** Creates a unique account from the sign-in screen. */
+export async function signUp(page: Page, t: TFunction, email = `new-${randomUUID()}@example.com`) {
+  await clickButton(page, t('auth.signUp.title'));
+  await expect(page.getByRole('heading', { name: t('auth.signUp.title') })).toBeVisible();
+  await fillTextbox(page, t('auth.email'), email);
+  await fillTextbox(page, t('auth.password'), randomUUID());
+  await clickButton(page, t('auth.signUp.submit'));
+}
+
+/** Requests a sign-in link from the sign-in screen and returns its URL. */
+export async function requestEmailLink(page: Page, t: TFunction, email: string) {
+  await fillTextbox(page, t('auth.email'), email);
+  await clickButton(page, t('auth.signInLink.open'));
+  await clickButton(page, t('auth.signInLink.submit'));
+  await expect(page.getByRole('heading', { name: t('auth.inbox.title') })).toBeVisible();
+  return (await fetchEmailedLink(email)).oobLink;
+}
+
+export function openSettings(page: Page, t: TFunction) {
+  return page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+}
+
+export async function signOut(page: Page, t: TFunction) {
+  await openSettings(page, t);
+  await clickButton(page, t('account.signOut.action'));
+}
+
+export function fillConfirmationWord(page: Page, t: TFunction) {
+  const word = t('account.deletion.word');
+  return fillTextbox(page, t('account.deletion.wordLabel', { word }), word);
+}
