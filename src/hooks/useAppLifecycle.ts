@@ -1,6 +1,5 @@
 import { useEffect } from 'react';
 import { watchAuth } from '../store/account/watchAuth';
-import { watchSharedText } from '../store/share/watchSharedText';
 import { restoreSession } from '../store/session/sessionThunks';
 import { watchDevice } from '../store/device/watchDevice';
 import { useAppDispatch } from './useAppDispatch';
@@ -11,11 +10,7 @@ export function useAppLifecycle(): void {
 
   useEffect(() => {
     dispatch(restoreSession());
-    const subscriptions = [
-      dispatch(watchDevice()),
-      dispatch(watchAuth()),
-      dispatch(watchSharedText()),
-    ];
+    const subscriptions = [dispatch(watchDevice()), dispatch(watchAuth())];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }, [dispatch]);
 }

@@ -7,7 +7,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ToastHost } from '../components/common';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
-import { useShareNavigation } from '../hooks/useShareNavigation';
+import { useShareIntake } from '../hooks/useShareIntake';
 import { useTheme } from '../hooks/useTheme';
 import { selectSession } from '../store/session/sessionSlice';
 import { createLinking } from './linking';
@@ -20,9 +20,10 @@ export function AppNavigation(): ReactNode {
   const services = useServices();
   const { colors, isDark } = useTheme();
   const navigationRef = useNavigationContainerRef();
-  const isRestoring = useAppSelector(state => selectSession(state).status === 'restoring');
+  const { status } = useAppSelector(selectSession);
   const [routeName, setRouteName] = useState('');
-  const linking = useMemo(() => createLinking(services), [services]);
+  const canNavigate = status === 'signedIn' && routeName !== '';
+  const linking = useMemo(() => createLinking(services, canNavigate), [services, canNavigate]);
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -31,13 +32,13 @@ export function AppNavigation(): ReactNode {
     }),
     [colors, isDark],
   );
-  useShareNavigation(navigationRef);
+  useShareIntake(navigationRef);
 
   function updateRouteName(): void {
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');
   }
 
-  if (isRestoring) {
+  if (status === 'restoring') {
     return null;
   }
   return (

@@ -7,12 +7,13 @@ import { createTestDevice } from './testDevice';
 
 /**
  * Returns stand-ins that run in plain Node, for tests and benchmarks. `createTestStore` adds the
- * `SyncServices`, and `renderScreen` adds the native views.
+ * `SyncServices`, and `renderScreen` a working date picker.
  */
 export function createTestServices() {
   return {
     device: createTestDevice(),
     draftApi: { parseDraft: () => Promise.reject(new Error('the test provided no draftApi')) },
+    DateTimePicker: () => null,
     ...createTestAccountServices(),
     ...createTestExtensionServices(),
     ...createTestNotificationServices(),

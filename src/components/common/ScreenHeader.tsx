@@ -8,13 +8,20 @@ import { IconButton } from './IconButton';
 
 interface ScreenHeaderProps {
   title: string;
-  /** `close` is for forms, `back` for every other screen. Both go back. */
+  /** `close` is for forms, `back` for every other screen. */
   variant?: 'back' | 'close';
+  /** Called by the leading button. It goes back by default. */
+  onLeave?: () => void;
   /** Buttons after the title. */
   children?: ReactNode;
 }
 
-export function ScreenHeader({ title, variant = 'back', children }: ScreenHeaderProps): ReactNode {
+export function ScreenHeader({
+  title,
+  variant = 'back',
+  onLeave,
+  children,
+}: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -22,7 +29,7 @@ export function ScreenHeader({ title, variant = 'back', children }: ScreenHeader
       <IconButton
         icon={variant === 'back' ? 'arrow-left' : 'close'}
         label={t(`common.${variant}`)}
-        onPress={navigation.goBack}
+        onPress={onLeave ?? navigation.goBack}
       />
       <View style={styles.content}>
         <AppText role="heading" variant="heading" style={styles.title}>

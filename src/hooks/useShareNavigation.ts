@@ -1,2 +1,0 @@
-// SCAFFOLD
-export function useShareNavigation(_navigationRef: object): void {}

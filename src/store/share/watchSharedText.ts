@@ -1,7 +1,0 @@
-// SCAFFOLD
-import type { Unsubscribe } from '../../types/device';
-import type { AppThunk } from '../types';
-
-export function watchSharedText(): AppThunk<Unsubscribe> {
-  return () => () => {};
-}
