@@ -11,7 +11,7 @@ import { waitForState } from './waitForState';
 export async function createEmulatorPhone(user: TestUser, storage = createMemoryStorage()) {
   const client = await createSignedInClient(user);
   const remoteStore = createRemoteStore(client);
-  const { store, setOnline, setNow } = createTestPhone(createMemoryServer(), {
+  const { store, services, setOnline, setNow } = createTestPhone(createMemoryServer(), {
     storage,
     remoteStore,
   });
@@ -21,5 +21,5 @@ export async function createEmulatorPhone(user: TestUser, storage = createMemory
     await waitForState(store, selectHasReceivedItems);
   }
 
-  return { client, remoteStore, storage, store, setOnline, setNow, launchApp };
+  return { client, remoteStore, storage, store, services, setOnline, setNow, launchApp };
 }
