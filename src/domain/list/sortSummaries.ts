@@ -13,7 +13,8 @@ type Comparator = (first: ItemSummary, second: ItemSummary, timeZone: TimeZone) 
 // The Serbian Latin alphabet keeps the English letters in order, so it serves both languages.
 const nameCollator = new Intl.Collator('sr-Latn', { numeric: true });
 
-function isInactive(summary: ItemSummary): boolean {
+/** Returns true for a completed reminder or a long-expired warranty. */
+export function isInactive(summary: ItemSummary): boolean {
   return summary.status === 'done' || isLongExpired(summary);
 }
 

@@ -1,2 +1,94 @@
-// SCAFFOLD
-export const home = {} as const;
+export const home = {
+  title: {
+    welcome: 'Welcome',
+    allClear: 'All on time',
+    urgent_one: '{{count}} needs attention',
+    urgent_other: '{{count}} need attention',
+  },
+  offline: {
+    title: 'You’re offline.',
+    noChanges: 'Changes sync later.',
+    changes_one: '{{count}} change to send.',
+    changes_other: '{{count}} changes to send.',
+  },
+  entry: {
+    label: 'Describe a reminder or a purchase',
+    placeholder: 'Add a reminder or a purchase…',
+    shortPlaceholder: 'Reminder or purchase…',
+    submit: 'Read this text',
+    reading: 'Reading…',
+    offline: 'Typing to add needs internet',
+    tooShort: 'Type at least {{limit}} characters.',
+    tooLong: 'Shorten this to {{limit}} characters.',
+    rateLimited: 'The limit is {{limit}} texts a minute. Wait a moment and send it again.',
+  },
+  consent: {
+    title: 'Let AI read your text?',
+    message:
+      'What you type here may be sent to an outside AI service, only so that it can be read. Nothing is saved until you confirm.',
+    accept: 'Continue',
+    decline: 'Fill in manually',
+  },
+  search: { label: 'Search', clear: 'Clear search' },
+  sort: { title: 'Sort by', urgency: 'Urgency', name: 'Name', dateAdded: 'Date added' },
+  filters: {
+    label: 'Filter',
+    all: 'All',
+    reminders: 'Reminders',
+    warranties: 'Warranties',
+    urgent: 'Urgent',
+    expired: 'Expired',
+    done: 'Done',
+  },
+  sections: {
+    overdue: 'Overdue',
+    upcoming_one: 'Next {{count}} day',
+    upcoming_other: 'Next {{count}} days',
+    later: 'Later',
+    expired: 'Expired',
+  },
+  row: {
+    markDone: 'Mark done: {{name}}',
+    reopen: 'Reopen: {{name}}',
+    reopened: 'Back on your list',
+    snooze: 'Snooze',
+    snoozed: 'snoozed',
+    projected: 'repeats',
+    hasReceipt: 'has a receipt',
+  },
+  loading: 'Loading your list',
+  loadError: {
+    title: 'Couldn’t load your list',
+    message: 'Check your connection and try again. You can still add items.',
+  },
+  firstRun: {
+    title: 'Nothing yet — type something above.',
+    examplesTitle: 'Try one of these',
+    examples: [
+      'Change the water filter every 2 months',
+      'Bought a TV yesterday, 2-year warranty',
+      'Check the oven in 15 minutes',
+    ],
+  },
+  noResults: {
+    title: 'No matches',
+    message: 'Search looks at names, stores, notes and serial numbers.',
+    filteredMessage: 'Nothing under “{{filter}}” matches your search.',
+    showAll: 'Show all',
+    searchAll: 'Search all',
+  },
+  emptyFilter: {
+    all: { title: 'Everything is done', message: 'Type something above to add more.' },
+    reminders: { title: 'No reminders', message: 'Type one above, or tap the plus button.' },
+    warranties: { title: 'No warranties', message: 'Add a purchase, and keep its receipt here.' },
+    urgent: { title: 'Nothing urgent', message: 'Items appear here when their date is close.' },
+    expired: { title: 'No expired warranties', message: 'Warranties appear here once they end.' },
+    done: { title: 'Nothing done yet', message: 'Finished one-time reminders are kept here.' },
+  },
+  add: {
+    title: 'Add',
+    reminder: { title: 'Reminder', subtitle: 'Repeating, or on an exact date' },
+    warranty: { title: 'Warranty', subtitle: 'A purchase and its receipt' },
+    quickReminder: { title: 'Quick reminder', subtitle: 'A few minutes from now' },
+  },
+} as const;

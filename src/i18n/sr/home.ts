@@ -1,2 +1,100 @@
-// SCAFFOLD
-export const home = {};
+export const home = {
+  title: {
+    welcome: 'Dobro došli',
+    allClear: 'Sve je na vreme',
+    urgent_one: '{{count}} rok traži pažnju',
+    urgent_few: '{{count}} roka traže pažnju',
+    urgent_other: '{{count}} rokova traži pažnju',
+  },
+  offline: {
+    title: 'Nema interneta.',
+    noChanges: 'Izmene se šalju kasnije.',
+    changes_one: '{{count}} izmena čeka slanje.',
+    changes_few: '{{count}} izmene čekaju slanje.',
+    changes_other: '{{count}} izmena čeka slanje.',
+  },
+  entry: {
+    label: 'Opišite podsetnik ili kupovinu',
+    placeholder: 'Dodajte podsetnik ili kupovinu…',
+    shortPlaceholder: 'Podsetnik ili kupovina…',
+    submit: 'Pročitaj tekst',
+    reading: 'Čitanje u toku…',
+    offline: 'Za unos rečenicom treba internet',
+    tooShort: 'Unesite bar {{limit}} znaka.',
+    tooLong: 'Skratite tekst na {{limit}} znakova.',
+    rateLimited: 'Dozvoljeno je {{limit}} unosa u minutu. Sačekajte malo, pa pošaljite ponovo.',
+  },
+  consent: {
+    title: 'Da li AI sme da pročita tekst?',
+    message:
+      'Tekst koji ovde unesete može biti poslat spoljnom AI servisu, samo da bi bio pročitan. Ništa se ne čuva dok ne potvrdite.',
+    accept: 'Nastavi',
+    decline: 'Popuni ručno',
+  },
+  search: { label: 'Pretraga', clear: 'Obriši pretragu' },
+  sort: { title: 'Redosled', urgency: 'Hitnost', name: 'Naziv', dateAdded: 'Najnovije' },
+  filters: {
+    label: 'Filter',
+    all: 'Sve',
+    reminders: 'Podsetnici',
+    warranties: 'Garancije',
+    urgent: 'Hitno',
+    expired: 'Isteklo',
+    done: 'Urađeno',
+  },
+  sections: {
+    overdue: 'Rok je prošao',
+    upcoming_one: 'Naredni {{count}} dan',
+    upcoming_few: 'Naredna {{count}} dana',
+    upcoming_other: 'Narednih {{count}} dana',
+    later: 'Kasnije',
+    expired: 'Isteklo',
+  },
+  row: {
+    markDone: 'Označi kao urađeno: {{name}}',
+    reopen: 'Vrati na listu: {{name}}',
+    reopened: 'Vraćeno na listu',
+    snooze: 'Odloži',
+    snoozed: 'odloženo',
+    projected: 'ponavlja se',
+    hasReceipt: 'ima račun',
+  },
+  loading: 'Lista se učitava',
+  loadError: {
+    title: 'Lista nije učitana',
+    message: 'Proverite vezu i pokušajte ponovo. I dalje možete da dodajete stavke.',
+  },
+  firstRun: {
+    title: 'Još nema ničega — upišite nešto iznad.',
+    examplesTitle: 'Probajte neki primer',
+    examples: [
+      'Zameni filter za vodu na svaka 2 meseca',
+      'Juče kupljen TV, garancija 2 godine',
+      'Proveri rernu za 15 minuta',
+    ],
+  },
+  noResults: {
+    title: 'Nema rezultata',
+    message: 'Pretražuju se nazivi, prodavnice, beleške i serijski brojevi.',
+    filteredMessage: 'Pod „{{filter}}“ ništa ne odgovara pretrazi.',
+    showAll: 'Prikaži sve',
+    searchAll: 'Pretraži sve',
+  },
+  emptyFilter: {
+    all: { title: 'Sve je urađeno', message: 'Za novu stavku upišite nešto iznad.' },
+    reminders: { title: 'Nema podsetnika', message: 'Upišite ga iznad ili dodirnite plus.' },
+    warranties: { title: 'Nema garancija', message: 'Dodajte kupovinu i čuvajte račun uz nju.' },
+    urgent: { title: 'Ništa nije hitno', message: 'Ovde su stavke kojima se bliži rok.' },
+    expired: { title: 'Nema isteklih garancija', message: 'Kad neka istekne, biće ovde.' },
+    done: {
+      title: 'Još ništa nije urađeno',
+      message: 'Ovde se čuvaju završeni jednokratni podsetnici.',
+    },
+  },
+  add: {
+    title: 'Dodaj',
+    reminder: { title: 'Podsetnik', subtitle: 'Ponavlja se ili ima tačan datum' },
+    warranty: { title: 'Garancija', subtitle: 'Kupovina i njen račun' },
+    quickReminder: { title: 'Brzi podsetnik', subtitle: 'Za nekoliko minuta' },
+  },
+};

@@ -12,7 +12,10 @@ export const entrySlice = createSlice({
       state.text = action.payload;
     },
   },
-  extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(sessionEnded, (state, action) =>
+      action.payload.clearLocalData ? initialState : state,
+    ),
   selectors: { selectEntryText: state => state.text },
 });
 
