@@ -1,4 +1,5 @@
 import notifee, { AlarmType, type TriggerNotification, TriggerType } from '@notifee/react-native';
+import { Platform } from 'react-native';
 import type { LocalNotifications, NotificationTrigger } from '../../types/notifications';
 import { getInitialItemId, onItemOpen } from './itemOpenEvents';
 import {
@@ -11,6 +12,8 @@ import { parseNotificationData } from './parseNotificationData';
 
 /** Notifee throws for a timestamp in the past, and iOS truncates one to whole seconds. */
 const MIN_TRIGGER_DELAY_MS = 2000;
+
+let areAlarmsRestored = false;
 
 function parseTrigger({ notification: { data } }: TriggerNotification): NotificationTrigger | null {
   const notification = parseNotificationData(data);
@@ -44,6 +47,17 @@ async function scheduleTrigger({
   );
 }
 
+async function getTriggers(): Promise<NotificationTrigger[]> {
+  const entries = await notifee.getTriggerNotifications();
+  const triggers = entries.flatMap(entry => parseTrigger(entry) ?? []);
+  // A force stop removes Android's alarms, but Notifee still lists them from its own database.
+  if (Platform.OS === 'android' && !areAlarmsRestored) {
+    await Promise.all(triggers.filter(({ fireAt }) => fireAt > Date.now()).map(scheduleTrigger));
+    areAlarmsRestored = true;
+  }
+  return triggers;
+}
+
 async function dismissNotification(notificationId: string): Promise<void> {
   // iOS gives a pushed notification an identifier of its own.
   for (const { id, notification } of await notifee.getDisplayedNotifications()) {
@@ -61,10 +75,7 @@ export const localNotifications: LocalNotifications = {
     await notifee.createChannels(buildAndroidChannels(language));
     await notifee.setNotificationCategories(buildIosCategories(language));
   },
-  async getTriggers() {
-    const triggers = await notifee.getTriggerNotifications();
-    return triggers.flatMap(trigger => parseTrigger(trigger) ?? []);
-  },
+  getTriggers,
   scheduleTrigger,
   cancelTrigger: notificationId => notifee.cancelTriggerNotification(notificationId),
   async getDisplayedNotifications() {

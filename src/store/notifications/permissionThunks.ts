@@ -1,6 +1,9 @@
+import { createAction } from '@reduxjs/toolkit';
 import type { NotificationPermissions } from '../../types/notifications';
 import type { AppThunk } from '../types';
 import { permissionsRead } from './notificationSlice';
+
+export const permissionPromptAnswered = createAction('notification/permissionPromptAnswered');
 
 /** Reads the system's permissions into the store, and returns them. */
 export function refreshPermissions(): AppThunk<Promise<NotificationPermissions>> {
@@ -15,6 +18,7 @@ export function requestNotificationPermission(): AppThunk<Promise<void>> {
     if (status === 'undetermined') {
       await localNotifications.requestPermission();
       await dispatch(refreshPermissions());
+      dispatch(permissionPromptAnswered());
     }
   };
 }

@@ -1,0 +1,45 @@
+import differenceBy from 'lodash/differenceBy';
+import differenceWith from 'lodash/differenceWith';
+import isEqual from 'lodash/isEqual';
+import type { NotificationTrigger } from '../../types/notifications';
+import type { AppThunk } from '../types';
+import { selectHasCycleEnded } from './notificationSelectors';
+
+function removeTrigger(
+  { notification, fireAt }: NotificationTrigger,
+  now: number,
+): AppThunk<Promise<void>> {
+  return async (_dispatch, getState, { localNotifications }) => {
+    await localNotifications.cancelTrigger(notification.id);
+    // The system has delayed or lost a trigger that is still listed after its time.
+    if (fireAt <= now && !selectHasCycleEnded(getState(), notification.cycle)) {
+      await localNotifications.displayNotification(notification);
+    }
+  };
+}
+
+/**
+ * Makes the system's triggers equal to `plannedTriggers`, touching only those that differ. Returns
+ * the ids of the notifications that the system refused to schedule.
+ */
+export function replaceTriggers(
+  plannedTriggers: NotificationTrigger[],
+  now: number,
+): AppThunk<Promise<string[]>> {
+  return async (dispatch, _getState, { localNotifications }) => {
+    const currentTriggers = await localNotifications.getTriggers();
+    const obsoleteTriggers = differenceBy(currentTriggers, plannedTriggers, 'notification.id');
+    await Promise.all(obsoleteTriggers.map(trigger => dispatch(removeTrigger(trigger, now))));
+
+    const refusedIds: string[] = [];
+    await Promise.all(
+      differenceWith(plannedTriggers, currentTriggers, isEqual).map(trigger =>
+        localNotifications.scheduleTrigger(trigger).catch(error => {
+          console.warn(`trigger ${trigger.notification.id} was not scheduled`, error);
+          refusedIds.push(trigger.notification.id);
+        }),
+      ),
+    );
+    return refusedIds;
+  };
+}
