@@ -10,6 +10,7 @@ import { useServices } from '../hooks/useServices';
 import { useShareIntake } from '../hooks/useShareIntake';
 import { useTheme } from '../hooks/useTheme';
 import { selectSession } from '../store/session/sessionSlice';
+import type { RootStackParamList } from '../types/navigation';
 import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -19,7 +20,7 @@ const ROUTES_WITH_ADD_BUTTON = ['Home', 'Calendar'];
 export function AppNavigation(): ReactNode {
   const services = useServices();
   const { colors, isDark } = useTheme();
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { status } = useAppSelector(selectSession);
   const [routeName, setRouteName] = useState('');
   const canNavigate = status === 'signedIn' && routeName !== '';
