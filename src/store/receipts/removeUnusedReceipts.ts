@@ -1,6 +1,6 @@
 import { selectIsOnline } from '../network/networkSlice';
 import { selectUserId } from '../session/sessionSlice';
-import { selectSyncState } from '../sync/syncSlice';
+import { selectHasReceivedItems } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import { readReceiptIndex, removeFromReceiptIndex } from './receiptIndex';
 import { selectIsReceiptReferenced } from './receiptSelectors';
@@ -31,7 +31,7 @@ export function removeUnusedReceipts(): AppThunk<Promise<void>> {
     const state = getState();
     const areReferencesKnown =
       selectUserId(state) === userId &&
-      selectSyncState(state).cursors.warranty !== undefined &&
+      selectHasReceivedItems(state) &&
       !selectIsSavingReceipt(state);
     if (areReferencesKnown) {
       const unusedKeys = indexedKeys.filter(key => !selectIsReceiptReferenced(state, key));
