@@ -12,6 +12,12 @@ jest.mock(
 // The preset mocks React Native's version, so the stack navigator would read this deprecated export.
 Object.defineProperty(require('react-native'), 'InteractionManager', { value: undefined });
 
+// Metro resolves this entry to its source. Jest would take the CommonJS build, whose gesture
+// callbacks the worklets plugin does not recognize.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 // Jest has no layout. FlashList's own jestSetup.js mocks an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
