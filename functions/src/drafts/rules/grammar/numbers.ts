@@ -1,17 +1,19 @@
 import { isFollowedBy, isNumeric } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 
+/** Returns the sum of the number words at the cursor, the first of which is below `limit`. */
+function sumNumberWords(cursor: TokenCursor, limit: number): number {
+  const number = isNumeric(cursor.current) ? undefined : cursor.current?.number;
+  if (!number || number >= limit) {
+    return 0;
+  }
+  cursor.read('number');
+  return number < 20 ? number : number + sumNumberWords(cursor, number === 100 ? 100 : 10);
+}
+
 /** "25", "1,5", "twenty-five", "sto dvadeset". */
 export function parseNumber(cursor: TokenCursor): number | undefined {
-  const number = cursor.read('number');
-  if (number === undefined || number < 20 || isNumeric(cursor.previous)) {
-    return number;
-  }
-  const remainder = cursor.attempt(() => {
-    const value = isNumeric(cursor.current) ? undefined : parseNumber(cursor);
-    return value !== undefined && value < (number === 100 ? 100 : 10) ? value : undefined;
-  });
-  return number + (remainder ?? 0);
+  return sumNumberWords(cursor, Infinity) || cursor.read('number');
 }
 
 function parseDigitOrdinal(cursor: TokenCursor): number | undefined {

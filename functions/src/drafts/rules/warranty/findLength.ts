@@ -54,8 +54,8 @@ function hasOtherRole(tokens: Token[], { startIndex, endIndex }: Phrase<Duration
 
 /** Counts the tokens to the nearest warranty word. Punctuation between them counts as one more. */
 function measureDistance(tokens: Token[], { startIndex, endIndex }: Phrase<Duration>): number {
-  const before = tokens.findLast(token => token.index < startIndex && hasTag(token, 'warranty'));
-  const after = tokens.find(token => token.index >= endIndex && hasTag(token, 'warranty'));
+  const before = tokens.slice(0, startIndex).findLast(token => hasTag(token, 'warranty'));
+  const after = tokens.slice(endIndex).find(token => hasTag(token, 'warranty'));
   return Math.min(
     before ? startIndex - before.index - 1 + Number(before.endsClause) : tokens.length,
     after ? after.index - endIndex + Number(tokens[endIndex - 1]?.endsClause) : tokens.length,
