@@ -14,7 +14,9 @@ const ROUTES_WITHOUT_INPUT: string[] = [
 ] satisfies (keyof RootStackParamList)[];
 
 /** Puts shared text into the free-text field and opens Home, unless that would close a form. */
-export function useShareIntake(navigation: NavigationContainerRef<RootStackParamList>): void {
+export function useShareIntake(
+  navigation: NavigationContainerRef<ReactNavigation.RootParamList>,
+): void {
   const dispatch = useAppDispatch();
   const { shareIntake } = useServices();
   const { t } = useTranslation();

@@ -25,7 +25,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
  */
 export function createLinking(
   { links, localNotifications }: Services,
-  canNavigate = true,
+  canNavigate: boolean,
 ): LinkingOptions<RootStackParamList> {
   return {
     prefixes: [APP_LINK_PREFIX],

@@ -1,4 +1,4 @@
-import { requestWidgetUpdate } from 'react-native-android-widget';
+import { getWidgetInfo, requestWidgetUpdateById } from 'react-native-android-widget';
 import type { Widget } from '../../types/extensions';
 import { renderWidgetEntry } from '../../widget/renderWidgetEntry';
 
@@ -7,9 +7,14 @@ const WIDGET_NAME = 'UrgentItemsWidget';
 
 /** Draws the current entry. On later days, `registerWidgetHandler` draws the widget again. */
 export const androidWidget: Widget = {
-  setTimeline: ([currentEntry]) =>
-    requestWidgetUpdate({
-      widgetName: WIDGET_NAME,
-      renderWidget: () => renderWidgetEntry(currentEntry),
-    }),
+  async setTimeline([currentEntry]) {
+    // requestWidgetUpdate resolves before it has drawn, which could end a headless task too early.
+    for (const { widgetId } of await getWidgetInfo(WIDGET_NAME)) {
+      await requestWidgetUpdateById({
+        widgetName: WIDGET_NAME,
+        widgetId,
+        renderWidget: () => renderWidgetEntry(currentEntry),
+      });
+    }
+  },
 };
