@@ -44,16 +44,18 @@ export interface ReceiptDraft {
   submit: (saveWarranty: SaveWarranty) => Promise<void>;
 }
 
-/** Holds the receipt of a warranty form. `warranty` is read once, when the form opens. */
+/** Holds a form's receipt. Pass the `warranty` that the form opened with, or none for a new one. */
 export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
   const dispatch = useAppDispatch();
   const { device, photos } = useServices();
-  const [itemId] = useState(() => warranty?.id ?? device.createId());
-  const [initialKey] = useState(warranty?.receiptKey ?? null);
-  const [storedKey, setStoredKey] = useState(initialKey);
+  const [newItemId] = useState(() => device.createId());
+  const [isRemoved, setIsRemoved] = useState(false);
   const [photo, setPhoto] = useState<DraftPhoto | null>(null);
   const [activity, setActivity] = useState<ReceiptActivity>({ status: 'idle' });
   const isMounted = useRef(false);
+  const itemId = warranty?.id ?? newItemId;
+  const initialKey = warranty?.receiptKey ?? null;
+  const storedKey = isRemoved ? null : initialKey;
 
   useEffect(() => {
     isMounted.current = true;
@@ -96,7 +98,7 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
 
   function removeReceipt(): void {
     setPhoto(null);
-    setStoredKey(null);
+    setIsRemoved(true);
     setActivity({ status: 'idle' });
   }
 

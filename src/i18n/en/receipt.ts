@@ -30,7 +30,6 @@ export const receipt = {
   },
   camera: {
     title: 'Photograph the receipt',
-    close: 'Close camera',
     takePhoto: 'Take photo',
     torch: 'Torch',
     review: 'Check that the store, the date and the product are easy to read.',

@@ -30,7 +30,6 @@ export const receipt = {
   },
   camera: {
     title: 'Slikajte račun',
-    close: 'Zatvori kameru',
     takePhoto: 'Slikaj',
     torch: 'Lampa',
     review: 'Proverite da li se jasno vide prodavnica, datum i proizvod.',

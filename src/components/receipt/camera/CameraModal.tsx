@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
-import { Sizes, Spacing } from '../../../constants/theme';
-import { AppText, IconButton } from '../../common';
+import { Modal } from 'react-native';
+import { ScreenHeader } from '../../common';
 import { DarkScreen } from '../DarkScreen';
 import { CameraContent, type CameraContentProps } from './CameraContent';
 
@@ -25,25 +24,9 @@ export function CameraModal({ isVisible, onUsePhoto, onClose }: CameraModalProps
       onRequestClose={onClose}
     >
       <DarkScreen>
-        <View style={styles.header}>
-          <IconButton icon="close" label={t('receipt.camera.close')} onPress={onClose} />
-          <AppText role="heading" variant="heading" style={styles.title}>
-            {title}
-          </AppText>
-        </View>
+        <ScreenHeader title={title} variant="close" onLeave={onClose} />
         {isVisible && <CameraContent onUsePhoto={onUsePhoto} />}
       </DarkScreen>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    minHeight: Sizes.control,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: Spacing.sm,
-    paddingHorizontal: Spacing.xs + 2,
-  },
-  title: { flex: 1 },
-});
