@@ -9,12 +9,15 @@ import { registerWidgetHandler } from './registerWidgetHandler';
 const mockDrawWidgetById = jest.fn();
 
 // Replaces only the native module, so the library builds the tree that Android would receive.
-jest.mock('react-native-android-widget/src/AndroidWidget', () => ({
-  AndroidWidget: {
+jest.mock('react-native-android-widget', () => {
+  const { NativeModules, Platform } = require('react-native');
+  Platform.OS = 'android';
+  NativeModules.AndroidWidget = {
     getWidgetInfo: async widgetName => [{ widgetName, widgetId: 7 }],
     drawWidgetById: (...drawArguments) => mockDrawWidgetById(...drawArguments),
-  },
-}));
+  };
+  return jest.requireActual('react-native-android-widget');
+});
 
 const ITEMS = [
   buildReminder({ id: 'filter', name: 'Change the water filter', lastDoneAt: '2027-02-05' }),
