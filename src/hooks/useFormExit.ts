@@ -4,11 +4,13 @@ import { showToast } from '../components/common/showToast';
 import { switchDraftType } from '../domain/forms/switchDraftType';
 import type { ItemType } from '../domain/items/item';
 import { entryTextChanged, selectEntryText } from '../store/entry/entrySlice';
+import type { AppThunk } from '../store/types';
 import type { ReminderFormSource } from '../types/navigation';
 import { useAppDispatch } from './useAppDispatch';
 import { useAppSelector } from './useAppSelector';
 import { type DiscardGuard, useDiscardGuard } from './useDiscardGuard';
 import { useLanguage } from './useLanguage';
+import { useSaveChange } from './useSaveChange';
 
 const OTHER_FORM_ROUTES = { reminder: 'WarrantyForm', warranty: 'ReminderForm' } as const;
 
@@ -21,7 +23,8 @@ export interface FormTarget {
 
 interface FormExit {
   guard: DiscardGuard;
-  closeAfterSave: () => void;
+  /** Leaves the form open when `change` was not saved. */
+  saveAndClose: (change: AppThunk<Promise<unknown>>) => Promise<void>;
   /** Opens the other type's form with `name`. It asks first when `hasOtherInput` would be lost. */
   switchType: (name: string, hasOtherInput: boolean) => void;
 }
@@ -41,12 +44,17 @@ export function useFormExit(
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const saveChange = useSaveChange();
   const language = useLanguage();
   const entryText = useAppSelector(selectEntryText);
   const guard = useDiscardGuard(hasUnsavedInput);
   const sourceText = getSourceText(source);
 
-  function closeAfterSave(): void {
+  async function saveAndClose(change: AppThunk<Promise<unknown>>): Promise<void> {
+    const { isSaved } = await saveChange(change);
+    if (!isSaved) {
+      return;
+    }
     if (entryText.trim() === sourceText.trim()) {
       dispatch(entryTextChanged(''));
     }

@@ -7,6 +7,7 @@ import { ReminderActions } from '../components/detail/ReminderActions';
 import { ReminderDetails } from '../components/detail/ReminderDetails';
 import { SummaryCard } from '../components/detail/SummaryCard';
 import { WarrantyDetails } from '../components/detail/WarrantyDetails';
+import { ShareProofButton } from '../components/receipt/ShareProofButton';
 import type { Item } from '../domain/items/item';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useSaveChange } from '../hooks/useSaveChange';
@@ -42,7 +43,13 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   return (
     <ScrollScreen
       header={<DetailHeader item={item} onDelete={() => deleteAndClose(item)} />}
-      footer={item.type === 'reminder' ? <ReminderActions reminder={item} /> : null}
+      footer={
+        item.type === 'reminder' ? (
+          <ReminderActions reminder={item} />
+        ) : (
+          <ShareProofButton warranty={item} />
+        )
+      }
     >
       <SummaryCard item={item} />
       {item.type === 'reminder' ? (

@@ -17,11 +17,9 @@ import {
 } from '../domain/forms/reminderForm';
 import type { DefaultsContext } from '../domain/forms/scheduleValues';
 import { getChangedFields } from '../domain/items/changedFields';
-import type { ReminderFields } from '../domain/items/reminder';
 import { useDefaultsContext } from '../hooks/useDefaultsContext';
 import { useEditedItem } from '../hooks/useEditedItem';
 import { type FormTarget, useFormExit } from '../hooks/useFormExit';
-import { useSaveChange } from '../hooks/useSaveChange';
 import { useValidationContext } from '../hooks/useValidationContext';
 import { createReminder, updateReminder } from '../store/items/itemThunks';
 import type { ReminderFormSource, RootScreenProps } from '../types/navigation';
@@ -44,7 +42,6 @@ export function ReminderFormScreen({
   route: { params: source },
 }: RootScreenProps<'ReminderForm'>): ReactNode {
   const { t } = useTranslation();
-  const saveChange = useSaveChange();
   const defaultsContext = useDefaultsContext();
   const validationContext = useValidationContext();
   const { initialItem, isDeleted } = useEditedItem(source);
@@ -63,18 +60,15 @@ export function ReminderFormScreen({
   });
   const isIncomplete = useWatch({ control, compute: isReminderIncomplete });
   const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'name');
-  const { guard, closeAfterSave, switchType } = useFormExit(target, formState.isDirty);
+  const { guard, saveAndClose, switchType } = useFormExit(target, formState.isDirty);
 
-  const submit = handleSubmit(async fields => {
-    const { isSaved } = await saveChange<unknown>(
+  const submit = handleSubmit(fields =>
+    saveAndClose(
       saved && !isDeleted
-        ? updateReminder(saved.id, getChangedFields<ReminderFields>(saved, fields))
+        ? updateReminder(saved.id, getChangedFields(saved, fields))
         : createReminder(fields),
-    );
-    if (isSaved) {
-      closeAfterSave();
-    }
-  });
+    ),
+  );
 
   return (
     <ItemFormLayout

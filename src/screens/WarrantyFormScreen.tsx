@@ -7,6 +7,9 @@ import { FormTextField } from '../components/form/FormTextField';
 import { ItemFormLayout } from '../components/form/ItemFormLayout';
 import { WarrantyLengthSection } from '../components/form/WarrantyLengthSection';
 import { WarrantyOptions } from '../components/form/WarrantyOptions';
+import { ReceiptField } from '../components/receipt/ReceiptField';
+import { isBlank } from '../domain/forms/fieldSchemas';
+import { getPriceValues } from '../domain/forms/priceForm';
 import {
   createWarrantyFormSchema,
   getDraftWarrantyValues,
@@ -14,10 +17,11 @@ import {
   isWarrantyIncomplete,
 } from '../domain/forms/warrantyForm';
 import { getChangedFields } from '../domain/items/changedFields';
+import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useEditedItem } from '../hooks/useEditedItem';
 import { type FormTarget, useFormExit } from '../hooks/useFormExit';
-import { useSaveChange } from '../hooks/useSaveChange';
+import { useReceiptDraft } from '../hooks/useReceiptDraft';
 import { useValidationContext } from '../hooks/useValidationContext';
 import { selectToday } from '../store/clock/clockSlice';
 import { selectDefaultCurrency } from '../store/forms/selectDefaultCurrency';
@@ -28,7 +32,6 @@ export function WarrantyFormScreen({
   route: { params: source },
 }: RootScreenProps<'WarrantyForm'>): ReactNode {
   const { t } = useTranslation();
-  const saveChange = useSaveChange();
   const today = useAppSelector(selectToday);
   const currency = useAppSelector(selectDefaultCurrency);
   const validationContext = useValidationContext();
@@ -36,34 +39,51 @@ export function WarrantyFormScreen({
   const saved = initialItem?.type === 'warranty' ? initialItem : undefined;
   const draftFields =
     source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
+  const receipt = useReceiptDraft(saved);
   const target: FormTarget = { type: 'warranty', source, isDeleted };
 
   const schema = useMemo(
     () => createWarrantyFormSchema(saved, validationContext),
     [saved, validationContext],
   );
-  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
+  const { control, formState, getValues, handleSubmit, setFocus, setValue } = useForm({
     resolver: zodResolver(schema),
     defaultValues: saved
       ? getSavedWarrantyValues(saved, currency)
       : getDraftWarrantyValues(draftFields, today, currency),
   });
   const isIncomplete = useWatch({ control, compute: isWarrantyIncomplete });
-  const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'product');
+  const hasOtherInput =
+    receipt.isDirty || Object.keys(formState.dirtyFields).some(name => name !== 'product');
   const isPurchaseDateDefault =
     !formState.touchedFields.purchaseDate && !saved && !draftFields.purchaseDate;
-  const { guard, closeAfterSave, switchType } = useFormExit(target, formState.isDirty);
+  const { guard, saveAndClose, switchType } = useFormExit(
+    target,
+    formState.isDirty || receipt.isDirty,
+  );
 
-  const submit = handleSubmit(async fields => {
-    const { isSaved } = await saveChange<unknown>(
-      saved && !isDeleted
-        ? updateWarranty(saved.id, getChangedFields(saved, fields))
-        : createWarranty({ ...fields, receiptKey: null }),
-    );
-    if (isSaved) {
-      closeAfterSave();
+  const submit = handleSubmit(fields => {
+    if (isDeleted) {
+      // A receipt is stored under its item's id, so the new item cannot take it over.
+      return saveAndClose(createWarranty({ ...fields, receiptKey: null }));
     }
+    return receipt.submit(({ itemId, receiptKey }) =>
+      saveAndClose(
+        saved
+          ? updateWarranty(itemId, getChangedFields(saved, { ...fields, receiptKey }))
+          : createWarranty({ ...fields, receiptKey }, itemId),
+      ),
+    );
   });
+
+  function fillEmptyFields({ purchaseDate, price }: FiscalPurchase): void {
+    if (isPurchaseDateDefault) {
+      setValue('purchaseDate', purchaseDate, { shouldDirty: true, shouldTouch: true });
+    }
+    if (isBlank(getValues('price.amount'))) {
+      setValue('price', getPriceValues(price), { shouldDirty: true });
+    }
+  }
 
   return (
     <ItemFormLayout
@@ -104,6 +124,7 @@ export function WarrantyFormScreen({
         }
       />
       <WarrantyLengthSection control={control} />
+      {!isDeleted && <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />}
       <FormTextField
         control={control}
         name="notes"

@@ -6,6 +6,7 @@ import { formatDate } from '../../i18n/formatDate';
 import { formatDuration } from '../../i18n/formatDuration';
 import { formatPrice } from '../../i18n/formatPrice';
 import { RowGroup } from '../common';
+import { ReceiptCard } from '../receipt/ReceiptCard';
 import { DetailRow } from './DetailRow';
 import { NotesCard } from './NotesCard';
 import { UrgentDaysRow } from './UrgentDaysRow';
@@ -37,6 +38,7 @@ export function WarrantyDetails({ warranty }: WarrantyDetailsProps): ReactNode {
         )}
         {urgentDays !== null && <UrgentDaysRow urgentDays={urgentDays} />}
       </RowGroup>
+      <ReceiptCard warranty={warranty} />
       {notes !== null && <NotesCard notes={notes} />}
     </>
   );
