@@ -1,9 +1,13 @@
 import { registerRootComponent } from 'expo';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createAppStore } from '../src/store/createAppStore';
 import { createDevServices } from './createDevServices';
+
+// A phone's default. Inactive screens then cannot take the keyboard focus.
+enableScreens();
 
 const services = createDevServices();
 const store = createAppStore(services);
