@@ -72,5 +72,5 @@ export function useFormExit(
     navigation.dispatch(StackActions.replace(OTHER_FORM_ROUTES[type], { mode: 'review', draft }));
   }
 
-  return { guard, closeAfterSave, switchType };
+  return { guard, saveAndClose, switchType };
 }

@@ -17,6 +17,7 @@ import {
   isWarrantyIncomplete,
 } from '../domain/forms/warrantyForm';
 import { getChangedFields } from '../domain/items/changedFields';
+import type { WarrantyFields } from '../domain/items/warranty';
 import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useEditedItem } from '../hooks/useEditedItem';
@@ -39,7 +40,7 @@ export function WarrantyFormScreen({
   const saved = initialItem?.type === 'warranty' ? initialItem : undefined;
   const draftFields =
     source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
-  const receipt = useReceiptDraft(saved);
+  const receipt = useReceiptDraft(isDeleted ? undefined : saved);
   const target: FormTarget = { type: 'warranty', source, isDeleted };
 
   const schema = useMemo(
@@ -62,19 +63,18 @@ export function WarrantyFormScreen({
     formState.isDirty || receipt.isDirty,
   );
 
-  const submit = handleSubmit(fields => {
-    if (isDeleted) {
-      // A receipt is stored under its item's id, so the new item cannot take it over.
-      return saveAndClose(createWarranty({ ...fields, receiptKey: null }));
-    }
-    return receipt.submit(({ itemId, receiptKey }) =>
+  const submit = handleSubmit(fields =>
+    receipt.submit(({ itemId, receiptKey }) =>
       saveAndClose(
-        saved
-          ? updateWarranty(itemId, getChangedFields(saved, { ...fields, receiptKey }))
+        saved && !isDeleted
+          ? updateWarranty(
+              itemId,
+              getChangedFields<WarrantyFields>(saved, { ...fields, receiptKey }),
+            )
           : createWarranty({ ...fields, receiptKey }, itemId),
       ),
-    );
-  });
+    ),
+  );
 
   function fillEmptyFields({ purchaseDate, price }: FiscalPurchase): void {
     if (isPurchaseDateDefault) {
@@ -90,7 +90,8 @@ export function WarrantyFormScreen({
       target={target}
       guard={guard}
       isIncomplete={isIncomplete}
-      isBusy={formState.isSubmitting}
+      isBusy={formState.isSubmitting || receipt.isBusy}
+      isLocked={receipt.activity.status === 'uploading'}
       onSubmit={submit}
       onSwitchType={() => switchType(getValues('product'), hasOtherInput)}
     >
@@ -124,7 +125,7 @@ export function WarrantyFormScreen({
         }
       />
       <WarrantyLengthSection control={control} />
-      {!isDeleted && <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />}
+      <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />
       <FormTextField
         control={control}
         name="notes"

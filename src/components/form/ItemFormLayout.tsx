@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useMemo, useRef } from 'react';
+import { type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Spacing } from '../../constants/theme';
 import { FormLayoutContext } from '../../context/FormLayoutContext';
@@ -24,6 +24,8 @@ interface ItemFormLayoutProps {
   /** Blocks the Confirm of a draft. */
   isIncomplete: boolean;
   isBusy: boolean;
+  /** Blocks input during a slow save, which has already read the values. */
+  isLocked?: boolean;
   onSubmit: () => void;
   /** Offered when the form was opened from free text. */
   onSwitchType: () => void;
@@ -32,7 +34,7 @@ interface ItemFormLayoutProps {
 
 /** The header, banner and footer that the reminder and warranty forms share. */
 export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
-  const { target, guard, isIncomplete, isBusy, onSubmit, onSwitchType, children } = props;
+  const { target, guard, isIncomplete, isBusy, isLocked, onSubmit, onSwitchType, children } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
@@ -54,6 +56,12 @@ export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
     }),
     [isReviewing],
   );
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
 
   return (
     <ScrollScreen
@@ -90,7 +98,11 @@ export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
         </>
       }
     >
-      <View ref={contentRef} collapsable={false} style={styles.content}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, isLocked && styles.locked]}
+      >
         <FormBanner {...target} />
         <FormLayoutContext value={layout}>{children}</FormLayoutContext>
       </View>
@@ -101,6 +113,7 @@ export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
 
 const styles = StyleSheet.create({
   content: { gap: Spacing.md },
+  locked: { pointerEvents: 'none' },
   switchButton: { marginRight: Spacing.sm + 2 },
   cancelButton: { flexGrow: 1 },
   submitButton: { flexGrow: 5 },
