@@ -2,8 +2,6 @@ import { FunctionsError, httpsCallable } from 'firebase/functions';
 import type { PushDevice } from '../domain/notifications/pushDevice';
 import type { FirebaseClient } from './firebaseClient';
 
-const CALLABLE_OPTIONS = { timeout: 10_000 };
-
 export interface PushApi {
   /** Resolves to false when the server has no push gateway. */
   registerDevice(device: PushDevice): Promise<boolean>;
@@ -14,7 +12,7 @@ export function createPushApi({ functions }: FirebaseClient): PushApi {
   return {
     async registerDevice(device) {
       try {
-        await httpsCallable(functions, 'registerPushDevice', CALLABLE_OPTIONS)(device);
+        await httpsCallable(functions, 'registerPushDevice')(device);
         return true;
       } catch (error) {
         if (error instanceof FunctionsError && error.code === 'functions/failed-precondition') {
@@ -24,7 +22,7 @@ export function createPushApi({ functions }: FirebaseClient): PushApi {
       }
     },
     async unregisterDevice(device) {
-      await httpsCallable(functions, 'unregisterPushDevice', CALLABLE_OPTIONS)(device);
+      await httpsCallable(functions, 'unregisterPushDevice')(device);
     },
   };
 }

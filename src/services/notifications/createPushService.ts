@@ -9,7 +9,6 @@ import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 import type { PushApi } from '../../api/pushApi';
 import { type PushDevice, pushDeviceSchema } from '../../domain/notifications/pushDevice';
-import { createSerialQueue } from '../../sync/createSerialQueue';
 import type { PushListener, PushService } from '../../types/notifications';
 import { parseNotificationData } from './parseNotificationData';
 
@@ -25,8 +24,6 @@ async function getPushDevice(): Promise<PushDevice> {
 /** Call it while the bundle loads: Android runs the push task without mounting the app. */
 export function createPushService(pushApi: PushApi): PushService {
   const listeners = new Set<PushListener>();
-  // Keeps one account's `unregister` from overtaking the next account's `register`.
-  const registrationQueue = createSerialQueue();
   let device: PushDevice | null = null;
 
   defineTask<NotificationTaskPayload>(PUSH_TASK_NAME, async ({ data: message }) => {
@@ -52,8 +49,8 @@ export function createPushService(pushApi: PushApi): PushService {
   }
 
   return {
-    register: () => registrationQueue.run(registerDevice),
-    unregister: () => registrationQueue.run(unregisterDevice),
+    register: registerDevice,
+    unregister: unregisterDevice,
     onMessage(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -1,7 +1,7 @@
 import notifee, { AlarmType, type TriggerNotification, TriggerType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import type { LocalNotifications, NotificationTrigger } from '../../types/notifications';
-import { getInitialItemId, onItemOpen } from './itemOpenEvents';
+import { createBufferedEvent } from '../createBufferedEvent';
 import {
   buildAndroidChannels,
   buildIosCategories,
@@ -12,6 +12,9 @@ import { parseNotificationData } from './parseNotificationData';
 
 /** Notifee throws for a timestamp in the past, and iOS truncates one to whole seconds. */
 const MIN_TRIGGER_DELAY_MS = 2000;
+
+/** Buffered, because the tap that launches the app can arrive before the navigator subscribes. */
+export const itemOpenEvent = createBufferedEvent<string>();
 
 let areAlarmsRestored = false;
 
@@ -67,6 +70,12 @@ async function dismissNotification(notificationId: string): Promise<void> {
   }
 }
 
+async function getInitialItemId(): Promise<string | null> {
+  // iOS reports the launching tap only as an event.
+  const launch = Platform.OS === 'android' ? await notifee.getInitialNotification() : null;
+  return parseNotificationData(launch?.notification.data)?.cycle?.itemId ?? null;
+}
+
 export const localNotifications: LocalNotifications = {
   getPermissions,
   requestPermission,
@@ -88,5 +97,5 @@ export const localNotifications: LocalNotifications = {
   dismissNotification,
   cancelAllNotifications: () => notifee.cancelAllNotifications(),
   getInitialItemId,
-  onItemOpen,
+  onItemOpen: itemOpenEvent.subscribe,
 };

@@ -5,7 +5,7 @@ import { reconcileNotifications } from '../../store/notifications/reconcileNotif
 import { watchPushes } from '../../store/notifications/watchPushes';
 import { restoreSession } from '../../store/session/sessionThunks';
 import type { AppStore } from '../../store/types';
-import { emitItemOpen } from './itemOpenEvents';
+import { itemOpenEvent } from './localNotifications';
 import { parseNotificationData } from './parseNotificationData';
 
 async function handleNotifeeEvent({ dispatch }: AppStore, { type, detail }: Event): Promise<void> {
@@ -13,7 +13,7 @@ async function handleNotifeeEvent({ dispatch }: AppStore, { type, detail }: Even
   const action = NOTIFICATION_ACTIONS.find(id => id === detail.pressAction?.id);
 
   if (type === EventType.PRESS && notification?.cycle) {
-    emitItemOpen(notification.cycle.itemId);
+    itemOpenEvent.emit(notification.cycle.itemId);
   } else if (type === EventType.ACTION_PRESS && notification && action) {
     await dispatch(handleNotificationAction(action, notification));
   } else if (type === EventType.DELIVERED) {

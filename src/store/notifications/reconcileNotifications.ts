@@ -1,12 +1,12 @@
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
-import { summarizeItem } from '../../domain/items/status';
 import { updateMorningLog } from '../../domain/notifications/morningLog';
 import { planLocalEvents } from '../../domain/notifications/planLocalEvents';
 import { formatNotification } from '../../i18n/formatNotification';
 import { createSerialQueue } from '../../sync/createSerialQueue';
-import { selectItems } from '../items/itemSelectors';
+import { clockTicked } from '../clock/clockSlice';
+import { selectSummariesByUrgency } from '../list/listSelectors';
 import { selectSession } from '../session/sessionSlice';
 import { selectLanguage, selectSettings } from '../settings/settingsSelectors';
 import type { AppThunk } from '../types';
@@ -30,17 +30,14 @@ function reconcileAccount(userId: string): AppThunk<Promise<void>> {
       hasPushRegistration(storage, userId),
       loadMorningLog(storage),
     ]);
-    const state = getState();
     const now = device.getNow();
+    // The store's clock does not advance in the background.
+    dispatch(clockTicked(now));
+    const state = getState();
     const settings = selectSettings(state);
     const language = selectLanguage(state);
     const timeZone = deviceTimeZone;
-    const statusContext = {
-      today: timeZone.getDate(now),
-      timeZone,
-      urgentDays: settings.urgentDays,
-    };
-    const summaries = selectItems(state).map(item => summarizeItem(item, statusContext));
+    const summaries = selectSummariesByUrgency(state);
     // Without the permission nothing is planned, so that no stage is logged as fired unseen.
     const events =
       permissions.status === 'granted'
