@@ -1,22 +1,22 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type Colors, Spacing } from '../../constants/theme';
-import { useStyles } from '../../hooks/useStyles';
+import { Spacing } from '../../constants/theme';
 import { Screen } from './Screen';
+import { ScreenFooter } from './ScreenFooter';
 
 /** Keeps the message under the focused field visible too. */
 const FOCUSED_FIELD_MARGIN = 48;
 
 interface ScrollScreenProps {
   header?: ReactNode;
-  /** A row of buttons that stays above the keyboard. Give the main one `flexGrow: 1`. */
+  /** The buttons of a `ScreenFooter` that stays above the keyboard. */
   footer?: ReactNode;
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
   children: ReactNode;
@@ -29,7 +29,6 @@ export function ScrollScreen({
   scrollViewRef,
   children,
 }: ScrollScreenProps): ReactNode {
-  const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
@@ -48,37 +47,17 @@ export function ScrollScreen({
         {children}
       </KeyboardAwareScrollView>
       {footer ? (
-        <KeyboardStickyView
-          offset={{ opened: insets.bottom }}
-          style={[styles.footer, { paddingBottom: insets.bottom }]}
-        >
-          <View
-            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-            style={styles.footerButtons}
-          >
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <ScreenFooter onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
             {footer}
-          </View>
+          </ScreenFooter>
         </KeyboardStickyView>
       ) : null}
     </Screen>
   );
 }
 
-const createStyles = (colors: Colors) =>
-  StyleSheet.create({
-    scrollView: { flex: 1 },
-    content: {
-      flexGrow: 1,
-      gap: Spacing.md,
-      paddingHorizontal: Spacing.lg,
-      paddingTop: Spacing.xs,
-    },
-    footer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
-    footerButtons: {
-      flexDirection: 'row',
-      flexWrap: 'wrap',
-      gap: Spacing.md,
-      paddingHorizontal: Spacing.lg,
-      paddingVertical: Spacing.md,
-    },
-  });
+const styles = StyleSheet.create({
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, gap: Spacing.md, paddingHorizontal: Spacing.lg, paddingTop: Spacing.xs },
+});

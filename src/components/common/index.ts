@@ -21,6 +21,7 @@ export { ProgressBar } from './ProgressBar';
 export { RowContent } from './RowContent';
 export { RowGroup } from './RowGroup';
 export { Screen } from './Screen';
+export { ScreenFooter } from './ScreenFooter';
 export { ScreenHeader } from './ScreenHeader';
 export { ScreenTitle } from './ScreenTitle';
 export { ScrollScreen } from './ScrollScreen';
