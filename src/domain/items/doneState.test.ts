@@ -1,4 +1,5 @@
 import range from 'lodash/range';
+import times from 'lodash/times';
 import {
   buildCompletion,
   buildOneTimeReminder,
@@ -78,6 +79,13 @@ describe('revertCompletion', () => {
     const previous = buildCompletion({ reminderId: reminder.id, doneDate: '2027-02-08' });
 
     expect(revertCompletion(reminder, latest, previous).lastDoneAt).toBe('2027-02-08');
+  });
+
+  it('keeps a lastDoneAt that the form has cleared', () => {
+    const reminder = buildReminder({ lastDoneAt: null });
+    const [removed, remaining] = times(2, () => buildCompletion({ reminderId: reminder.id }));
+
+    expect(revertCompletion(reminder, removed, remaining).lastDoneAt).toBeNull();
   });
 
   it('moves a calendar rule back by the occurrence that was done early', () => {

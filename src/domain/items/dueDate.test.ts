@@ -75,6 +75,7 @@ describe('a snooze', () => {
   it.each([
     [{ lastDoneAt: '2027-03-10' }, '2027-04-09'],
     [{ intervalDays: 31 }, '2027-03-11'],
+    [{ lastDoneAt: '2027-03-03', intervalDays: 7 }, '2027-03-10'],
   ])('has no effect after %j', (changes, expected) => {
     expect(getDueDate({ ...snoozed, ...changes }, BELGRADE)).toBe(expected);
   });

@@ -5,12 +5,15 @@ import {
   getShownItem,
   reconnectPhones,
   relaunchOffline,
+  type TestPhone,
 } from '../../../tests/support/testPhones';
+import { createMemoryStorage } from '../../../tests/support/memoryStorage';
 import { markDone } from '../history/completionThunks';
 import { selectItems } from '../items/itemSelectors';
 import { deleteItem, updateReminder } from '../items/itemThunks';
 import { endSession } from '../session/sessionThunks';
 import { applyServerUpdate } from './applyServerUpdate';
+import { selectPendingOps } from './recordsSlice';
 
 const reminder = buildReminder();
 const receiveSnapshot = applyServerUpdate(TEST_USER_ID, { records: [{ ...reminder }] });
@@ -84,4 +87,51 @@ it('ignores an answer that arrives after sign-out', async () => {
 
   expect(selectItems(store.getState())).toEqual([]);
   expect([...services.storage.entries.keys()].join()).not.toContain(reminder.id);
+});
+
+describe('a kill after any single storage write', () => {
+  /** Applies `answer`, and returns one relaunched phone for the storage before each write. */
+  async function relaunchAtEachWrite(
+    phone: TestPhone,
+    answer: Parameters<typeof applyServerUpdate>[1],
+  ) {
+    const { storage } = phone.services;
+    const killedPhones: TestPhone[] = [];
+    for (const methodName of ['multiSet', 'multiRemove'] as const) {
+      const write = storage[methodName];
+      jest.spyOn(storage, methodName).mockImplementation(entries => {
+        const services = { ...phone.services, storage: createMemoryStorage(storage.entries) };
+        killedPhones.push({ ...phone, services });
+        return write(entries);
+      });
+    }
+    await phone.store.dispatch(applyServerUpdate(TEST_USER_ID, answer));
+    return Promise.all([...killedPhones, phone].map(relaunchOffline));
+  }
+
+  it('loses no acknowledged change', async () => {
+    const phone = await createTestStore({ items: [reminder], isOnline: false });
+    await phone.store.dispatch(updateReminder(reminder.id, { name: 'Renamed' }));
+    const records = selectItems(phone.store.getState());
+    const settledOpIds = selectPendingOps(phone.store.getState()).map(op => op.id);
+
+    const relaunchedPhones = await relaunchAtEachWrite(phone, { records, settledOpIds });
+
+    for (const relaunched of relaunchedPhones) {
+      expect(getShownItem(relaunched, reminder.id)).toMatchObject({ name: 'Renamed' });
+    }
+  });
+
+  it('loses no received record', async () => {
+    const phone = await createTestStore({ isOnline: false });
+    phone.server.writeRecords([reminder]);
+    const cursors = { reminder: phone.server.getCommitCount() };
+
+    const relaunchedPhones = await relaunchAtEachWrite(phone, { records: [reminder], cursors });
+    await reconnectPhones(...relaunchedPhones);
+
+    for (const relaunched of relaunchedPhones) {
+      expect(getShownItem(relaunched, reminder.id)).toEqual(reminder);
+    }
+  });
 });

@@ -165,6 +165,20 @@ describe('when the rules refuse a write', () => {
     expect(droppedItemNames).toEqual([itemName]);
   });
 
+  it('keeps the count of tries across a relaunch', async () => {
+    const phone = await createRefusedPhone();
+    jest
+      .spyOn(phone.services.remoteStore, 'runTransaction')
+      .mockResolvedValueOnce({ status: 'refused' })
+      .mockRejectedValue(new Error('the connection was lost'));
+    await phone.store.dispatch(editNotes);
+    await reconnectPhones(phone);
+
+    const { store } = await relaunchOffline(phone);
+
+    expect(selectPendingOps(store.getState())).toMatchObject([{ tries: 1 }]);
+  });
+
   it('sends the ops of other records before and after it', async () => {
     const phone = await createRefusedPhone();
     await phone.store.dispatch(updateReminder(otherReminder.id, { name: 'Before' }));
