@@ -8,6 +8,8 @@ import { AwsClient } from 'aws4fetch';
 
 const MINIO_ADDRESS = '127.0.0.1:9400';
 const READY_TIMEOUT_MS = 30_000;
+/** The emulator starts a process for each function on its first call, within a test's timeout. */
+const TEST_COMMAND = 'jest --selectProjects storage --runInBand --testTimeout 90000';
 
 const credentials = { accessKeyId: 'navreme-test', secretAccessKey: randomUUID() };
 const s3Settings = {
@@ -55,7 +57,7 @@ async function testStorage(): Promise<void> {
     const readinessUrl = `http-get://${MINIO_ADDRESS}/minio/health/ready`;
     await runCommand('wait-on', '--timeout', String(READY_TIMEOUT_MS), readinessUrl);
     await createBucket();
-    await runCommand('npm', 'run', 'with-emulators', '--', 'jest --selectProjects storage');
+    await runCommand('npm', 'run', 'with-emulators', '--', TEST_COMMAND);
   } finally {
     minio.kill();
     await minioExit;
