@@ -29,7 +29,7 @@ export default defineConfig({
     launchOptions: {
       executablePath:
         process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-      args: ['--disable-background-networking'],
+      args: ['--disable-background-networking', '--disable-gpu'],
     },
   },
   projects: [

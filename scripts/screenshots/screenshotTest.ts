@@ -3,6 +3,8 @@ import type { Page } from '@playwright/test';
 import { expect, test as browserTest } from '../../tests/support/browserTest';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
+/** The heights of a phone's status bar and gesture bar. */
+const SAFE_AREA_INSETS = { top: 24, bottom: 16 };
 const SERIOUS_IMPACTS = ['serious', 'critical'];
 
 /** A name of the maximum length. */
@@ -36,6 +38,11 @@ export const test = browserTest.extend<{
   /** Writes the page to `<variant>/<name>.png` and checks it with axe. */
   captureScreen: (name: string) => Promise<void>;
 }>({
+  page: async ({ page }, provide) => {
+    const session = await page.context().newCDPSession(page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+    await provide(page);
+  },
   captureScreen: ({ page }, provide, { project }) =>
     provide(async name => {
       await waitUntilStable(page);

@@ -9,7 +9,7 @@ export interface TestUser {
 
 /** Creates a unique account, so that tests can share the emulators without clearing them. */
 export async function createTestUser(): Promise<TestUser> {
-  const email = `user-${randomUUID().slice(0, 8)}@example.com`;
+  const email = `${randomUUID().slice(0, 8)}@example.com`;
   const password = randomUUID();
   const { uid } = await adminAuth.createUser({ email, password });
   return { uid, email, password };

@@ -26,5 +26,5 @@ export function ScreenTitle({ title, caption }: ScreenTitleProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  container: { minHeight: 56, justifyContent: 'flex-end', paddingTop: Spacing.xs },
+  container: { minHeight: 64, justifyContent: 'flex-end', paddingTop: Spacing.md },
 });

@@ -60,7 +60,7 @@ export function SheetLayout({ title, onClose, children }: SheetLayoutProps): Rea
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     backdrop: { flex: 1, overflow: 'hidden', backgroundColor: colors.backdrop },
-    closeArea: { flexGrow: 1 },
+    closeArea: { flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0 },
     panel: {
       flexShrink: 1,
       borderTopLeftRadius: Radius.sheet,
