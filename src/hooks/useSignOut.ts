@@ -15,9 +15,6 @@ export function useSignOut(): SignOut {
   const [isSigningOut, setIsSigningOut] = useState(false);
 
   async function startSignOut(): Promise<void> {
-    if (isSigningOut) {
-      return;
-    }
     setIsSigningOut(true);
     await dispatch(signOut()).catch(() => showErrorToast(t('account.signOut.failed')));
     setIsSigningOut(false);

@@ -47,7 +47,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactNo
       <CredentialsForm
         form={form}
         submitLabel={t('auth.signIn')}
-        onSubmit={auth.signInWithPassword}
+        onSubmit={credentials => auth.signInWithPassword(credentials)}
       />
       <View>
         <View style={[styles.row, styles.emailActions]}>

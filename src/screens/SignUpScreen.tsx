@@ -26,7 +26,7 @@ export function SignUpScreen({ route }: AuthScreenProps<'SignUp'>): ReactNode {
         form={form}
         isNewPassword
         submitLabel={t('auth.signUp.submit')}
-        onSubmit={auth.signUp}
+        onSubmit={credentials => auth.signUp(credentials)}
       />
     </AuthLayout>
   );

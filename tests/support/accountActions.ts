@@ -36,6 +36,7 @@ export function openSettings(page: Page, t: TFunction) {
 export async function signOut(page: Page, t: TFunction) {
   await openSettings(page, t);
   await clickButton(page, t('account.signOut.action'));
+  await clickButton(page, t('account.signOut.confirm'));
 }
 
 export function fillConfirmationWord(page: Page, t: TFunction) {

@@ -1,7 +1,7 @@
-import { getAuth } from 'firebase-admin/auth';
+import { getAuth, type UserRecord } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { type CallableOptions, onCall } from 'firebase-functions/https';
-import { region } from 'firebase-functions/v1';
+import { type CallableFunction, type CallableOptions, onCall } from 'firebase-functions/https';
+import { type CloudFunction, region } from 'firebase-functions/v1';
 import { z } from 'zod';
 import { FUNCTIONS_REGION } from '../../../src/constants/firebase';
 import {
@@ -22,10 +22,16 @@ export interface AccountDependencies {
   revokeAppleToken(authorization: AppleAuthorization): Promise<void>;
 }
 
+interface AccountFunctions {
+  deleteAccount: CallableFunction<unknown, Promise<void>>;
+  isAccountDeleted: CallableFunction<unknown, Promise<boolean>>;
+  cleanUpDeletedUser: CloudFunction<UserRecord>;
+}
+
 export function createAccountFunctions(
   { secrets = [], revokeAppleToken }: AccountDependencies,
   { secrets: receiptSecrets = [], getBucket }: ReceiptDependencies,
-): object {
+): AccountFunctions {
   function getStores(): AccountStores {
     return { auth: getAuth(), firestore: getFirestore(), bucket: getBucket() };
   }
@@ -49,7 +55,7 @@ export function createAccountFunctions(
     hasDeletionMarker(parseRequestData(deletionQuerySchema, request).userId),
   );
 
-  // Covers a user deleted in the Firebase console.
+  // Covers a user deleted in the Firebase console. The v2 form of this trigger is in beta.
   const cleanUpDeletedUser = region(FUNCTIONS_REGION)
     .runWith({
       secrets: receiptSecrets,

@@ -9,10 +9,11 @@ import { Banner } from '../common';
 const APPEARANCES = {
   sessionExpired: { tone: 'primary', icon: 'clock-outline' },
   accountDeleted: { tone: 'green', icon: 'check-circle-outline' },
+  storageFailed: { tone: 'orange', icon: 'alert-circle-outline' },
   offline: { tone: 'neutral', icon: 'cloud-off-outline' },
 } as const;
 
-/** Says that the phone is offline, or why the last session ended. */
+/** Says that the phone is offline, or why there is no session. */
 export function NoticeBanner(): ReactNode {
   const { t } = useTranslation();
   const notice = useAppSelector(state =>

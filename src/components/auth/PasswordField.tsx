@@ -32,7 +32,9 @@ export function PasswordField({ isNewPassword, onSubmit }: PasswordFieldProps): 
       autoCapitalize="none"
       autoCorrect={false}
       returnKeyType="go"
-      onSubmitEditing={() => onSubmit()}
+      onSubmitEditing={() => {
+        onSubmit();
+      }}
       trailing={
         <IconButton
           icon={isVisible ? 'eye-off-outline' : 'eye-outline'}

@@ -12,9 +12,10 @@ export function AccountSection(): ReactNode {
   const unsentCount = useAppSelector(selectPendingOpCount);
   const { isSigningOut, startSignOut } = useSignOut();
   const [isConfirming, setIsConfirming] = useState(false);
-  // The queue can empty while the sheet is open.
   const message =
-    unsentCount > 0 ? t('account.signOut.message', { count: unsentCount }) : t('account.allSaved');
+    unsentCount > 0
+      ? t('account.signOut.unsentMessage', { count: unsentCount })
+      : t('account.signOut.savedMessage');
 
   return (
     <Section title={t('account.title')}>
@@ -22,8 +23,8 @@ export function AccountSection(): ReactNode {
         <ActionRow
           icon="logout"
           tone="neutral"
-          title={t(isSigningOut ? 'account.signOut.progress' : 'account.signOut.action')}
-          onPress={unsentCount > 0 ? () => setIsConfirming(true) : startSignOut}
+          title={t('account.signOut.action')}
+          onPress={() => setIsConfirming(true)}
         />
         <ActionRow
           icon="trash-can-outline"

@@ -6,12 +6,13 @@ export const account = {
   unsentChanges_other: '{{count, number}} changes waiting to be sent',
   signOut: {
     action: 'Sign out',
-    progress: 'Signing out…',
     failed: 'Signing out didn’t finish. Some data may still be on this phone.',
     title: 'Sign out?',
-    message_one:
+    savedMessage:
+      'Everything is saved in your account. This phone stops reminding you until you sign in again.',
+    unsentMessage_one:
       '{{count, number}} change hasn’t reached your account yet. If you sign out now, it will be lost.',
-    message_other:
+    unsentMessage_other:
       '{{count, number}} changes haven’t reached your account yet. If you sign out now, they will be lost.',
     confirm: 'Sign out now',
     cancel: 'Stay signed in',

@@ -52,6 +52,7 @@ export const auth = {
   notices: {
     sessionExpired: 'Your session has expired. Sign in again to pick up where you left off.',
     accountDeleted: 'Your account and its data have been deleted.',
+    storageFailed: 'Couldn’t sign you in. Free up some space on your phone and try again.',
     offline: 'You’re offline. Connect to the internet to sign in.',
   },
   failures: {

@@ -7,14 +7,15 @@ export const account = {
   unsentChanges_other: '{{count, number}} izmena čeka slanje',
   signOut: {
     action: 'Odjavi se',
-    progress: 'Odjava je u toku…',
     failed: 'Odjava nije dovršena. Deo podataka je možda ostao na telefonu.',
     title: 'Želite da se odjavite?',
-    message_one:
+    savedMessage:
+      'Sve je sačuvano na vašem nalogu. Ovaj telefon vas neće podsećati dok se ponovo ne prijavite.',
+    unsentMessage_one:
       '{{count, number}} izmena još nije sačuvana na nalogu. Ako se sada odjavite, biće izgubljena.',
-    message_few:
+    unsentMessage_few:
       '{{count, number}} izmene još nisu sačuvane na nalogu. Ako se sada odjavite, biće izgubljene.',
-    message_other:
+    unsentMessage_other:
       '{{count, number}} izmena još nije sačuvano na nalogu. Ako se sada odjavite, biće izgubljene.',
     confirm: 'Odjavi se sada',
     cancel: 'Ostani na nalogu',

@@ -51,6 +51,7 @@ export const auth = {
   notices: {
     sessionExpired: 'Prijava je istekla. Prijavite se ponovo i nastavite gde ste stali.',
     accountDeleted: 'Vaš nalog i svi podaci su obrisani.',
+    storageFailed: 'Prijava nije uspela. Oslobodite prostor na telefonu i pokušajte ponovo.',
     offline: 'Nema interneta. Povežite se da biste se prijavili.',
   },
   failures: {

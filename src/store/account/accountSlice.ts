@@ -4,8 +4,8 @@ import type { OpenedEmailLink } from '../../types/account';
 import { sessionStarted } from '../session/sessionSlice';
 
 interface AccountState {
-  /** Why the last session ended, unless the user signed out. */
-  notice: 'sessionExpired' | 'accountDeleted' | null;
+  /** Why there is no session, unless the user signed out. */
+  notice: 'sessionExpired' | 'accountDeleted' | 'storageFailed' | null;
   /** An emailed link that no screen has handled yet. */
   emailLink: OpenedEmailLink | null;
   /** True while the Firebase Auth user has a deletion marker with the status `pending`. */
@@ -23,7 +23,7 @@ const initialState: AccountState = {
   deletionFailure: null,
 };
 
-/** The state of the signed-out screens, so it resets on `sessionStarted`, not on `sessionEnded`. */
+/** The state of the signed-out screens, so it outlives `sessionEnded`. */
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
@@ -42,19 +42,27 @@ export const accountSlice = createSlice({
       state.isDeleting = false;
     },
     deletionFailed(state, action: PayloadAction<AuthFailure>) {
+      // A request can fail after the marker has reported the deletion as complete.
+      state.deletionFailure = state.isDeleting ? action.payload : null;
       state.isDeleting = false;
-      state.deletionFailure = action.payload;
     },
     pendingDeletionFound(state) {
       state.isDeletionPending = true;
     },
     accountDeleted: (): AccountState => ({ ...initialState, notice: 'accountDeleted' }),
     sessionExpired: (): AccountState => ({ ...initialState, notice: 'sessionExpired' }),
+    sessionStartFailed(state) {
+      state.notice = 'storageFailed';
+    },
     authSignedOut(state) {
       state.isDeletionPending = false;
+      state.deletionFailure = null;
     },
   },
-  extraReducers: builder => builder.addCase(sessionStarted, () => initialState),
+  extraReducers: builder =>
+    builder.addCase(sessionStarted, state => {
+      state.notice = null;
+    }),
   selectors: {
     selectAccountState: state => state,
   },
@@ -69,6 +77,7 @@ export const {
   pendingDeletionFound,
   accountDeleted,
   sessionExpired,
+  sessionStartFailed,
   authSignedOut,
 } = accountSlice.actions;
 export const { selectAccountState } = accountSlice.selectors;

@@ -8,6 +8,7 @@ import {
   deletionFailed,
   deletionRequested,
   pendingDeletionFound,
+  selectAccountState,
 } from './accountSlice';
 import { signOutLocally } from './signOutThunks';
 
@@ -29,13 +30,15 @@ export function applyDeletionStatus(status: DeletionStatus): AppThunk<Promise<vo
 
 /** Starts or retries the deletion. It never rejects: a failure is stored as `deletionFailure`. */
 export function deleteAccount(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, { accountDeletion }) => {
+  return async (dispatch, getState, { accountDeletion }) => {
     dispatch(deletionRequested());
     try {
-      if ((await accountDeletion.deleteAccount()) === 'deleted') {
-        await dispatch(applyDeletionStatus('complete'));
-      } else {
+      if ((await accountDeletion.deleteAccount()) === 'cancelled') {
         dispatch(deletionCancelled());
+      }
+      // When the marker arrived before the reply, another account may be signed in by now.
+      if (selectAccountState(getState()).isDeleting) {
+        await dispatch(applyDeletionStatus('complete'));
       }
     } catch (error) {
       dispatch(deletionFailed(getAuthFailure(error)));

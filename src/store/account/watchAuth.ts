@@ -2,13 +2,21 @@ import type { User } from '../../domain/records/user';
 import type { Unsubscribe } from '../../types/device';
 import { startSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
+import { sessionStartFailed } from './accountSlice';
 import { applyDeletionStatus } from './deletionThunks';
 import { handleOpenedUrl, removeLinkEmail } from './emailThunks';
 import { handleMissingUser, removeExpiredUserId } from './expiryThunks';
 
 function handleSignedInUser(user: User): AppThunk<Promise<void>> {
-  return async dispatch => {
-    await dispatch(startSession(user));
+  return async (dispatch, _getState, { auth }) => {
+    try {
+      await dispatch(startSession(user));
+    } catch {
+      // Firebase Auth would not report a second sign-in of the same user.
+      dispatch(sessionStartFailed());
+      await auth.signOut();
+      return;
+    }
     await Promise.all([dispatch(removeLinkEmail()), dispatch(removeExpiredUserId(user.id))]);
   };
 }
