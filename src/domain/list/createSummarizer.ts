@@ -1,6 +1,6 @@
 import type { Item } from '../items/item';
 import { type ItemSummary, type StatusContext, summarizeItem } from '../items/status';
-import { type SortOrder, sortSummaries } from './sortSummaries';
+import { insertSummary, type SortOrder, sortSummaries } from './sortSummaries';
 
 /**
  * Returns a function from items to their sorted summaries. It computes a summary only for an item
@@ -15,7 +15,11 @@ export function createSummarizer(
     const unmatchedItems = new Set(items);
     const reusedSummaries = summaries.filter(({ item }) => unmatchedItems.delete(item));
     const newSummaries = Array.from(unmatchedItems, item => summarizeItem(item, context));
-    summaries = sortSummaries(reusedSummaries.concat(newSummaries), sortOrder, context.timeZone);
+    const [newSummary] = newSummaries;
+    summaries =
+      newSummary && newSummaries.length === 1
+        ? insertSummary(reusedSummaries, newSummary, sortOrder, context.timeZone)
+        : sortSummaries(reusedSummaries.concat(newSummaries), sortOrder, context.timeZone);
     return summaries;
   };
 }

@@ -1,3 +1,4 @@
+import sortedIndexBy from 'lodash/sortedIndexBy';
 import { isLongExpired } from '../countdown/warrantyCountdown';
 import type { TimeZone } from '../dates/timeZone';
 import { getDueTimestamp } from '../items/dueDate';
@@ -46,6 +47,15 @@ const COMPARATORS: Record<SortOrder, Comparator> = {
   dateAdded: compareByDateAdded,
 };
 
+function createComparator(
+  sortOrder: SortOrder,
+  timeZone: TimeZone,
+): (first: ItemSummary, second: ItemSummary) => number {
+  const compareSummaries = COMPARATORS[sortOrder];
+  return (first, second) =>
+    compareSummaries(first, second, timeZone) || compareByDateAdded(first, second);
+}
+
 /**
  * Returns a sorted copy of `summaries`. The `urgency` order is ascending `daysLeft`; completed
  * reminders and long-expired warranties come last, the most recent first.
@@ -55,9 +65,18 @@ export function sortSummaries(
   sortOrder: SortOrder,
   timeZone: TimeZone,
 ): ItemSummary[] {
-  const compareSummaries = COMPARATORS[sortOrder];
-  return [...summaries].sort(
-    (first, second) =>
-      compareSummaries(first, second, timeZone) || compareByDateAdded(first, second),
-  );
+  return [...summaries].sort(createComparator(sortOrder, timeZone));
+}
+
+/** Returns a copy of `sortedSummaries` with `summary` at the index that a binary search finds. */
+export function insertSummary(
+  sortedSummaries: ItemSummary[],
+  summary: ItemSummary,
+  sortOrder: SortOrder,
+  timeZone: TimeZone,
+): ItemSummary[] {
+  const compareSummaries = createComparator(sortOrder, timeZone);
+  const isNotBefore = (other: ItemSummary): boolean => compareSummaries(other, summary) >= 0;
+  const index = sortedIndexBy(sortedSummaries, summary, isNotBefore);
+  return sortedSummaries.slice(0, index).concat([summary], sortedSummaries.slice(index));
 }
