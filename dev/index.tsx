@@ -5,9 +5,11 @@ import { enableScreens } from 'react-native-screens';
 import { App } from '../App';
 import { createAppStore } from '../src/store/createAppStore';
 import { createDevServices } from './createDevServices';
+import { cancelClicksAfterDrags } from './fakes/cancelClicksAfterDrags';
 
 // A phone's default. Inactive screens then cannot take the keyboard focus.
 enableScreens();
+cancelClicksAfterDrags();
 
 const services = createDevServices();
 const store = createAppStore(services);
