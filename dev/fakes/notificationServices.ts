@@ -6,16 +6,17 @@ import { createFakePush } from './push';
 const POLL_INTERVAL_MS = 1000;
 
 /**
- * Shows each local notification as a toast. To preview a refused permission, set
+ * Shows local notifications in a toast. To preview a refused permission, set
  * `localStorage.notificationPermissions` to JSON such as `{"status":"denied"}`.
  */
-export function createDevNotificationServices(_firebaseClient?: object): NotificationServices {
+export function createDevNotificationServices(): NotificationServices {
   const localNotifications = createFakeLocalNotifications(
     JSON.parse(localStorage.getItem('notificationPermissions') ?? '{}'),
   );
   setInterval(() => {
-    for (const { title, body } of localNotifications.fireTriggers(Date.now())) {
-      showToast(`${title}: ${body}`);
+    const notifications = localNotifications.fireTriggers(Date.now());
+    if (notifications.length > 0) {
+      showToast(notifications.map(({ title, body }) => `${title}: ${body}`).join('\n'));
     }
   }, POLL_INTERVAL_MS);
   return { localNotifications, push: createFakePush() };

@@ -13,6 +13,7 @@ import { selectUserId } from '../session/sessionSlice';
 import { restoreSession } from '../session/sessionThunks';
 import { flushPendingOps } from '../sync/flushPendingOps';
 import type { AppThunk } from '../types';
+import { updateWidget } from '../widget/updateWidget';
 import { fetchReminder } from './fetchReminder';
 import { selectCycleStatus } from './notificationSelectors';
 import { reconcileNotifications } from './reconcileNotifications';
@@ -59,7 +60,8 @@ export function handleNotificationAction(
       const body = getI18n(language).t('notifications.actionFailed');
       return localNotifications.displayNotification({ ...notification, body });
     });
-    await dispatch(reconcileNotifications());
+    // The process can stop before the listeners' debounce has elapsed.
+    await Promise.all([dispatch(reconcileNotifications()), dispatch(updateWidget())]);
     await pTimeout(dispatch(flushPendingOps()), { milliseconds: FLUSH_TIMEOUT_MS, message: false });
   };
 }
