@@ -1,6 +1,6 @@
 import type { Network } from '../../src/types/sync';
 
-export interface MemoryNetwork extends Network {
+interface MemoryNetwork extends Network {
   setOnline(isOnline: boolean): void;
 }
 

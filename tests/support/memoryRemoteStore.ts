@@ -8,7 +8,7 @@ import {
 import type { RecordSubscription, RemoteStore } from '../../src/types/sync';
 import { createMemoryServer } from './memoryServer';
 
-export interface MemoryRemoteStore extends RemoteStore {
+interface MemoryRemoteStore extends RemoteStore {
   /** While unreachable, requests reject and subscriptions are silent. */
   setReachable(isReachable: boolean): void;
   /** Refuses every transaction that writes a matching record, as the rules would. */

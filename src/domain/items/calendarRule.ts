@@ -34,7 +34,7 @@ export function getNominalIntervalDays(rule: Pick<CalendarRule, 'interval' | 'un
  * Returns occurrence number `index`, where 0 is `startDate`. Each one is computed from
  * `startDate`, so a 31st that a short month clamps returns to the 31st.
  */
-export function getOccurrence(rule: CalendarRule, index: number): CalendarDate {
+function getOccurrence(rule: CalendarRule, index: number): CalendarDate {
   return addToDate(rule.startDate, index * rule.interval, rule.unit);
 }
 

@@ -2,8 +2,8 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
 import { calendarRuleSchema } from './calendarRule';
 import { commonItemFields, nameSchema } from './itemFields';
-import { MAX_INTERVAL_DAYS } from './limits';
-import { recordMetadataSchema, timestampSchema } from './recordMetadata';
+import { MAX_DONE_ENTRY_COUNT, MAX_INTERVAL_DAYS } from './limits';
+import { recordIdSchema, recordMetadataSchema, timestampSchema } from './recordMetadata';
 
 export const intervalDaysSchema = z.int().min(1).max(MAX_INTERVAL_DAYS);
 
@@ -40,7 +40,7 @@ const snoozeSchema = z.object({
 
 const doneEntrySchema = z.object({
   /** Null for a date that was entered in the form or imported. */
-  completionId: z.string().nullable(),
+  completionId: recordIdSchema.nullable(),
   doneDate: calendarDateSchema,
   occurrenceDate: calendarDateSchema.nullable(),
 });
@@ -54,7 +54,7 @@ const reminderStateFields = {
   completedThrough: calendarDateSchema.nullable().default(null),
   snooze: snoozeSchema.nullable().default(null),
   /** The latest done dates, oldest first. `lastDoneAt` falls back through them on Undo. */
-  doneEntries: z.array(doneEntrySchema).default([]),
+  doneEntries: z.array(doneEntrySchema).max(MAX_DONE_ENTRY_COUNT).default([]),
 };
 
 export const reminderSchema = z.discriminatedUnion('kind', [

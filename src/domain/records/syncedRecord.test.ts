@@ -18,6 +18,7 @@ const RECORDS = {
   completion: buildCompletion({ reminderId: 'reminder-id' }),
   settings: createSettingsRecord(buildSettings(), TEST_USER_ID, NOW),
 };
+const DONE_ENTRY = { completionId: null, doneDate: TODAY, occurrenceDate: null };
 const REMINDER_EXTRAS = ['calendarRule', 'completedThrough', 'snooze', 'urgentDays', 'doneEntries'];
 
 it.each([
@@ -51,6 +52,8 @@ it.each([
   ['reminder', 'intervalDays', { intervalDays: 3651 }],
   ['reminder', 'lastDoneAt', { lastDoneAt: '2027-02-30' }],
   ['reminder', 'calendarRule', { calendarRule: { interval: 11, unit: 'years', startDate: TODAY } }],
+  ['reminder', 'doneEntries', { doneEntries: [{ ...DONE_ENTRY, completionId: 'a/b' }] }],
+  ['reminder', 'doneEntries', { doneEntries: Array(6).fill(DONE_ENTRY) }],
   ['oneTimeReminder', 'dueAt', { dueAt: null }],
   ['warranty', 'lengthValue', { lengthValue: 1.5 }],
   ['warranty', 'lengthValue', { lengthValue: 18_251, lengthUnit: 'days' }],

@@ -10,7 +10,7 @@ import {
 import { selectHasReceivedItems, selectSyncState } from '../sync/syncSlice';
 import type { RootState } from '../types';
 
-export type ListStatus = 'loading' | 'ready' | 'error';
+type ListStatus = 'loading' | 'ready' | 'error';
 
 function hasSameItems(firstItems: Item[], secondItems: Item[]): boolean {
   return (

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { User } from '../../domain/records/user';
 
-export interface Session {
+interface Session {
   status: 'restoring' | 'signedOut' | 'signedIn';
   user: User | null;
 }
