@@ -23,7 +23,7 @@ export function Sheet({ isVisible, ...layoutProps }: SheetProps): ReactNode {
       onRequestClose={layoutProps.onClose}
     >
       <GestureHandlerRootView>
-        <SheetLayout {...layoutProps} />
+        <SheetLayout {...layoutProps} isInModal />
       </GestureHandlerRootView>
     </Modal>
   );

@@ -13,15 +13,18 @@ import { AppText } from './AppText';
 export interface SheetLayoutProps {
   title: string;
   onClose: () => void;
+  /** Set by `Sheet`, whose modal is already the dialog for screen readers. */
+  isInModal?: boolean;
   children: ReactNode;
 }
 
 /** A bottom sheet with its backdrop. Sheet routes render it directly; other code uses `Sheet`. */
-export function SheetLayout({ title, onClose, children }: SheetLayoutProps): ReactNode {
+export function SheetLayout({ title, onClose, isInModal, children }: SheetLayoutProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const { panelStyle, dragGesture } = useSheetMotion(onClose);
+  const dialogProps = { role: 'dialog', 'aria-modal': true, 'aria-label': title } as const;
 
   return (
     <KeyboardAvoidingView
@@ -29,6 +32,7 @@ export function SheetLayout({ title, onClose, children }: SheetLayoutProps): Rea
       keyboardVerticalOffset={-insets.bottom}
       onAccessibilityEscape={onClose}
       style={styles.backdrop}
+      {...(isInModal ? {} : dialogProps)}
     >
       <Pressable
         role="button"
