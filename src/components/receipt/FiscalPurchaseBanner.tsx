@@ -16,10 +16,9 @@ export function FiscalPurchaseBanner({ purchase }: FiscalPurchaseBannerProps): R
   const { t } = useTranslation();
   const language = useLanguage();
   const title = t('receipt.scan.title');
-  const message = t('receipt.scan.values', {
-    date: formatDate(purchase.purchaseDate, 'full', language),
-    total: formatPrice(purchase.price, language),
-  });
-  useAnnouncement(`${title} ${message}`);
+  const date = formatDate(purchase.purchaseDate, 'full', language);
+  // On a line of its own, the date is not split by a wrap.
+  const message = `\n${date} · ${formatPrice(purchase.price, language)}`;
+  useAnnouncement(title + message);
   return <Banner tone="green" icon="check-circle-outline" title={title} message={message} />;
 }

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import Toast from 'react-native-toast-message';
 import { MAX_RECEIPT_MEGABYTES } from '../../domain/receipts/limits';
 import type { ReceiptFailure } from '../../hooks/useReceiptDraft';
 import { useServices } from '../../hooks/useServices';
@@ -25,9 +26,11 @@ export function ReceiptFailureBanner({ failure, onRetry }: ReceiptFailureBannerP
 
   // The banner can be scrolled out of view when Save is pressed.
   useEffect(() => {
-    if (SAVE_FAILURES.includes(failure)) {
-      showErrorToast(t('receipt.notSaved'));
+    if (!SAVE_FAILURES.includes(failure)) {
+      return undefined;
     }
+    showErrorToast(t('receipt.notSaved'));
+    return () => Toast.hide();
   }, [failure, t]);
 
   return (

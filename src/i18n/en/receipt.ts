@@ -43,8 +43,7 @@ export const receipt = {
   },
   scan: {
     hint: 'Serbian fiscal receipt? Aim at its QR code to read the date and total.',
-    title: 'QR code read.',
-    values: 'Bought {{date}}, total {{total}}',
+    title: 'QR code read',
   },
   viewer: {
     offline: 'Open this receipt once while you’re connected, and it stays on this phone.',

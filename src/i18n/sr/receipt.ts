@@ -6,7 +6,7 @@ export const receipt = {
   fromGallery: 'Galerija',
   replace: 'Zamenite sliku',
   remove: 'Ukloni račun',
-  savedPhoto: 'Sačuvana slika',
+  savedPhoto: 'Sačuvan račun',
   newPhoto: 'Nova slika',
   uploadsOnSave: 'Šalje se kad sačuvate',
   preparing: 'Slika se priprema…',
@@ -43,8 +43,7 @@ export const receipt = {
   },
   scan: {
     hint: 'Usmerite kameru na QR kôd da očitate datum i iznos.',
-    title: 'QR kôd je očitan.',
-    values: 'Kupljeno {{date}}, ukupno {{total}}',
+    title: 'QR kôd je očitan',
   },
   viewer: {
     offline: 'Otvorite ovaj račun jednom dok imate internet i ostaće na telefonu.',

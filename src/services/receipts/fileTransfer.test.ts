@@ -51,3 +51,14 @@ it('rejects an upload that stalls for two minutes', async () => {
 
   await expect(upload).rejects.toThrow('timed out');
 });
+
+it('reports no progress after the timeout', async () => {
+  const onProgress = jest.fn();
+  const { upload, options } = startUpload(new Promise(() => {}), onProgress);
+  jest.advanceTimersByTime(2 * MINUTE_MS);
+  await expect(upload).rejects.toThrow();
+
+  options.progress({ jobId: 1, totalBytesSent: 500 });
+
+  expect(onProgress).not.toHaveBeenCalled();
+});

@@ -19,6 +19,7 @@ function assertStatusOk(statusCode: number): void {
 
 export const uploadPhoto: UploadPhoto = async (url, photo, onProgress) => {
   const filepath = getFilePath(photo.uri);
+  let isSettled = false;
   const { jobId, promise } = uploadFiles({
     toUrl: url,
     method: 'PUT',
@@ -27,14 +28,18 @@ export const uploadPhoto: UploadPhoto = async (url, photo, onProgress) => {
     headers: { 'Content-Type': RECEIPT_CONTENT_TYPE },
     files: [{ name: 'receipt', filename: 'receipt.jpg', filepath, filetype: RECEIPT_CONTENT_TYPE }],
     progress(event) {
-      // The library delivers the events of every upload.
-      if (event.jobId === jobId) {
+      // The library delivers the events of every upload, also after the timeout.
+      if (event.jobId === jobId && !isSettled) {
         onProgress?.(event.totalBytesSent / photo.byteCount);
       }
     },
   });
   // On iOS, a lost connection resolves with status 0.
-  const { statusCode } = await pTimeout(promise, { milliseconds: UPLOAD_TIMEOUT_MS });
+  const { statusCode } = await pTimeout(promise, { milliseconds: UPLOAD_TIMEOUT_MS }).finally(
+    () => {
+      isSettled = true;
+    },
+  );
   assertStatusOk(statusCode);
 };
 

@@ -35,7 +35,7 @@ function downloadReceipt(key: string): AppThunk<Promise<string>> {
 
 /**
  * Returns the URI of the receipt's local file, which it downloads when the phone has none. Rejects
- * with the `ReceiptError` code `offline` when that download needs a connection.
+ * with the `ReceiptError` code `offline` or `downloadFailed` when that download is not possible.
  */
 export function loadReceipt(key: string): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { receiptFiles }) => {
