@@ -1,0 +1,97 @@
+import { buildDemoRecords } from '../../dev/demoRecords';
+import { deviceTimeZone } from '../../src/domain/dates/timeZone';
+import { createSnooze } from '../../src/domain/items/dueDate';
+import { getRelativeDate } from '../../tests/support/browserTest';
+import { buildReminder, buildWarranty } from '../../tests/support/builders';
+import { expect, LONG_NAME, test } from './screenshotTest';
+
+const FIRESTORE_URL_PATTERN = /google\.firestore/;
+
+test('home on the first run', async ({ page, t, openHome, captureScreen }) => {
+  await page.route('**/parseDraft', () => {});
+  await openHome();
+  const entryField = page.getByRole('textbox', { name: t('home.entry.label') });
+  await expect(page.getByText(t('home.firstRun.title'))).toBeVisible();
+  await captureScreen('home-first-run');
+
+  await entryField.fill(`${LONG_NAME}\n`.repeat(7));
+  await captureScreen('home-entry-too-long');
+
+  await page.getByRole('button', { name: t('home.firstRun.examples.0') }).click();
+  await entryField.press('Enter');
+  await captureScreen('home-consent');
+
+  await page.getByRole('button', { name: t('home.consent.accept') }).click();
+  await captureScreen('home-entry-reading');
+});
+
+test('home with items', async ({ page, t, language, openHome, captureScreen }) => {
+  await openHome(buildDemoRecords(language));
+  const searchField = page.getByRole('searchbox');
+  await expect(
+    page.getByRole('heading', { name: t('home.title.urgent', { count: 4 }) }),
+  ).toBeVisible();
+  await captureScreen('home');
+
+  await searchField.hover();
+  await page.mouse.wheel(0, 3000);
+  await captureScreen('home-end');
+
+  await searchField.fill('piano');
+  await captureScreen('home-no-results');
+  await searchField.clear();
+
+  await page.getByRole('button', { name: t('home.sort.title') }).click();
+  await captureScreen('home-sort');
+  await page.getByRole('radio', { name: t('home.sort.dateAdded') }).click();
+
+  await page.getByRole('radio', { name: t('home.filters.done') }).click();
+  await captureScreen('home-done-filter');
+
+  await page.getByRole('button', { name: t('home.add.title'), exact: true }).click();
+  await captureScreen('home-add');
+});
+
+test('home offline after Done', async ({ page, context, t, language, openHome, captureScreen }) => {
+  await openHome(buildDemoRecords(language));
+  await expect(
+    page.getByRole('heading', { name: t('home.title.urgent', { count: 4 }) }),
+  ).toBeVisible();
+  await context.setOffline(true);
+  await page
+    .getByRole('button', { name: t('home.row.markDone', { name: '' }) })
+    .first()
+    .click();
+  await expect(page.getByText(t('reminder.done.addNote'))).toBeVisible();
+  await captureScreen('home-offline-done');
+});
+
+test('home with long names', async ({ page, openHome, captureScreen }) => {
+  const reminder = buildReminder({ name: LONG_NAME, lastDoneAt: getRelativeDate(-31) });
+  const snooze = createSnooze(reminder, getRelativeDate(3), deviceTimeZone);
+  const warranty = buildWarranty({
+    product: LONG_NAME,
+    store: LONG_NAME,
+    purchaseDate: getRelativeDate(-200),
+    receiptKey: 'receipt.jpg',
+  });
+  await openHome({ items: [reminder, { ...reminder, id: 'snoozed', snooze }, warranty] });
+  await expect(page.getByText(LONG_NAME, { exact: true })).toHaveCount(3);
+  await captureScreen('home-long-names');
+
+  const { x, y } = await page.getByText(LONG_NAME).first().boundingBox();
+  await page.mouse.move(x + 120, y);
+  await page.mouse.down();
+  await page.mouse.move(x, y, { steps: 12 });
+  await captureScreen('home-swipe');
+});
+
+test('home before the list has loaded', async ({ page, context, t, openHome, captureScreen }) => {
+  await page.route(FIRESTORE_URL_PATTERN, () => {});
+  await openHome();
+  await captureScreen('home-loading');
+
+  await context.setOffline(true);
+  await expect(page.getByText(t('home.loadError.title'))).toBeVisible();
+  await captureScreen('home-load-error');
+});
