@@ -43,3 +43,11 @@ export function fillConfirmationWord(page: Page, t: TFunction) {
   const word = t('account.deletion.word');
   return fillTextbox(page, t('account.deletion.wordLabel', { word }), word);
 }
+
+export async function deleteAccount(page: Page, t: TFunction) {
+  await openSettings(page, t);
+  await clickButton(page, t('account.deletion.action'));
+  await fillConfirmationWord(page, t);
+  await clickButton(page, t('account.deletion.confirm'));
+  await expect(page.getByText(t('auth.notices.accountDeleted'))).toBeVisible();
+}
