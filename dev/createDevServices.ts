@@ -3,12 +3,12 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { createDraftApi } from '../src/api/draftApi';
 import { createFirebaseClient } from '../src/api/firebaseClient';
 import { createRemoteStore } from '../src/api/createRemoteStore';
-import { createNetwork } from '../src/services/network';
 import type { Services } from '../src/types/services';
 import { EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST } from './emulatorConfig';
 import { createDevAccountServices } from './fakes/accountServices';
 import { BrowserDateTimePicker } from './fakes/BrowserDateTimePicker';
 import { browserDevice } from './fakes/browserDevice';
+import { browserNetwork } from './fakes/browserNetwork';
 import { createDevExtensionServices } from './fakes/extensionServices';
 import { createDevNotificationServices } from './fakes/notificationServices';
 import { createDevReceiptServices } from './fakes/receiptServices';
@@ -23,7 +23,7 @@ export function createDevServices(): Services {
   });
   return {
     device: browserDevice,
-    network: createNetwork(),
+    network: browserNetwork,
     storage: AsyncStorage,
     remoteStore: createRemoteStore(firebaseClient),
     draftApi: createDraftApi(firebaseClient),
