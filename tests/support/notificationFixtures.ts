@@ -7,6 +7,7 @@ import type { Warranty } from '../../src/domain/items/warranty';
 import { createItemEvent } from '../../src/domain/notifications/notificationEvent';
 import { formatNotification } from '../../src/i18n/formatNotification';
 import { buildReminder, buildWarranty, NOW, TEST_USER_ID, TODAY } from './builders';
+import { STATUS_CONTEXT } from './summaries';
 
 /** Returns the timestamp of a `YYYY-MM-DD HH:mm` in the tests' zone, Europe/Belgrade. */
 export function parseLocalTime(dateTime: string) {
@@ -28,7 +29,7 @@ export function buildExpiringWarranty(expiryDate: string, overrides: Partial<War
 }
 
 export function summarizeOnDate(item: Item, today = TODAY) {
-  return summarizeItem(item, { today, timeZone: deviceTimeZone, urgentDays: 7 });
+  return summarizeItem(item, { ...STATUS_CONTEXT, today });
 }
 
 /** Returns a notification of `item` as it is on `TODAY`. */

@@ -84,16 +84,19 @@ function planExactTimeEvents(
   summaries: ItemSummary[],
   { now, settings, timeZone }: PlanContext,
 ): NotificationEvent[] {
-  return summaries.flatMap(summary => {
-    const { item, daysLeft } = summary;
-    if (item.type !== 'reminder' || item.kind !== 'oneTime') {
-      return [];
+  const candidates: { summary: ItemSummary; fireAt: number }[] = [];
+  for (const summary of summaries) {
+    const { item } = summary;
+    if (item.type === 'reminder' && item.kind === 'oneTime') {
+      candidates.push({ summary, fireAt: getDueTimestamp(item, timeZone) });
     }
-    const fireAt = getDueTimestamp(item, timeZone);
-    return fireAt > now
-      ? createItemEvent(advanceSummary(summary, daysLeft, settings), 'exactTime', fireAt)
-      : [];
-  });
+  }
+  return sortBy(candidates, 'fireAt')
+    .filter(({ fireAt }) => fireAt > now)
+    .slice(0, MAX_TRIGGER_COUNT)
+    .map(({ summary, fireAt }) =>
+      createItemEvent(advanceSummary(summary, summary.daysLeft, settings), 'exactTime', fireAt),
+    );
 }
 
 /** `urgent` and `overdue` last for days, so one that exceeds the limit fires on a later morning. */

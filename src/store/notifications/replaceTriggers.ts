@@ -1,6 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
-import differenceWith from 'lodash/differenceWith';
 import isEqual from 'lodash/isEqual';
+import keyBy from 'lodash/keyBy';
 import type { NotificationTrigger } from '../../types/notifications';
 import type { AppThunk } from '../types';
 import { selectHasCycleEnded } from './notificationSelectors';
@@ -31,9 +31,13 @@ export function replaceTriggers(
     const obsoleteTriggers = differenceBy(currentTriggers, plannedTriggers, 'notification.id');
     await Promise.all(obsoleteTriggers.map(trigger => dispatch(removeTrigger(trigger, now))));
 
+    const currentTriggersById = keyBy(currentTriggers, 'notification.id');
+    const changedTriggers = plannedTriggers.filter(
+      trigger => !isEqual(trigger, currentTriggersById[trigger.notification.id]),
+    );
     const refusedIds: string[] = [];
     await Promise.all(
-      differenceWith(plannedTriggers, currentTriggers, isEqual).map(trigger =>
+      changedTriggers.map(trigger =>
         localNotifications.scheduleTrigger(trigger).catch(error => {
           console.warn(`trigger ${trigger.notification.id} was not scheduled`, error);
           refusedIds.push(trigger.notification.id);
