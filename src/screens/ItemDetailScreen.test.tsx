@@ -14,7 +14,8 @@ describe('ItemDetailScreen', () => {
   it.each([
     ['Repeats, every 30 days', buildReminder()],
     ['Last done, 28 days ago', buildReminder({ lastDoneAt: '2027-02-10' })],
-    ['Last done, not yet', buildReminder({ lastDoneAt: null })],
+    ['Added, 68 days ago', buildReminder({ lastDoneAt: null })],
+    ['Kind, one-time', buildOneTimeReminder()],
     ['Urgent window, 1 day ahead', buildReminder({ urgentDays: 1 })],
     ['Purchased, 20 May 2026', buildWarranty()],
     ['Warranty length, 2 years', buildWarranty()],

@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useMemo } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../components/form/FormDateField';
 import { FormTextField } from '../components/form/FormTextField';
 import { ItemFormLayout } from '../components/form/ItemFormLayout';
+import { ScrollTarget, type ScrollTargetRef } from '../components/form/ScrollTarget';
 import { WarrantyLengthSection } from '../components/form/WarrantyLengthSection';
 import { WarrantyOptions } from '../components/form/WarrantyOptions';
 import { ReceiptField } from '../components/receipt/ReceiptField';
@@ -41,6 +42,7 @@ export function WarrantyFormScreen({
   const draftFields =
     source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
   const receipt = useReceiptDraft(isDeleted ? undefined : saved);
+  const receiptFieldRef = useRef<ScrollTargetRef>(null);
   const target: FormTarget = { type: 'warranty', source, isDeleted };
 
   const schema = useMemo(
@@ -63,8 +65,12 @@ export function WarrantyFormScreen({
     formState.isDirty || receipt.isDirty,
   );
 
-  const submit = handleSubmit(fields =>
-    receipt.submit(({ itemId, receiptKey }) =>
+  const submit = handleSubmit(fields => {
+    if (receipt.photo) {
+      // The field shows the progress of the upload, and its failure.
+      receiptFieldRef.current?.focus();
+    }
+    return receipt.submit(({ itemId, receiptKey }) =>
       saveAndClose(
         saved && !isDeleted
           ? updateWarranty(
@@ -73,8 +79,8 @@ export function WarrantyFormScreen({
             )
           : createWarranty({ ...fields, receiptKey }, itemId),
       ),
-    ),
-  );
+    );
+  });
 
   function fillEmptyFields({ purchaseDate, price }: FiscalPurchase): void {
     if (isPurchaseDateDefault) {
@@ -125,7 +131,9 @@ export function WarrantyFormScreen({
         }
       />
       <WarrantyLengthSection control={control} />
-      <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />
+      <ScrollTarget ref={receiptFieldRef}>
+        <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />
+      </ScrollTarget>
       <FormTextField
         control={control}
         name="notes"

@@ -11,7 +11,7 @@ interface CountdownLabelProps {
   summary: ItemSummary;
 }
 
-/** The center of the ring. Its size is fixed; the scalable text beside it gives the same facts. */
+/** The center of the ring. Its size is fixed; the scalable text beside it gives the status and date. */
 export function CountdownLabel({ summary }: CountdownLabelProps): ReactNode {
   const { t } = useTranslation();
   const { item, status, daysLeft } = summary;

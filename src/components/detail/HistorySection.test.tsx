@@ -1,6 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
-import { buildCompletion, buildReminder, TODAY } from '../../../tests/support/builders';
+import {
+  buildCompletion,
+  buildOneTimeReminder,
+  buildReminder,
+  TODAY,
+} from '../../../tests/support/builders';
 import { renderItemDetail } from '../../../tests/support/renderItemDetail';
 import { renderScreen } from '../../../tests/support/renderScreen';
 import { pressButton } from '../../../tests/support/userActions';
@@ -43,6 +48,12 @@ describe('HistorySection', () => {
     await renderItemDetail(buildReminder());
 
     expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+  });
+
+  it('omits the empty history of a one-time reminder', async () => {
+    await renderItemDetail(buildOneTimeReminder());
+
+    expect(screen.queryByRole('heading', { name: 'History' })).not.toBeOnTheScreen();
   });
 
   it('shows only the first page at first', async () => {

@@ -15,9 +15,10 @@ const ROW_HEIGHTS = [Sizes.control, Sizes.control];
 
 interface HistorySectionProps {
   reminderId: string;
+  isHiddenWhenEmpty: boolean;
 }
 
-export function HistorySection({ reminderId }: HistorySectionProps): ReactNode {
+export function HistorySection({ reminderId, isHiddenWhenEmpty }: HistorySectionProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
@@ -31,6 +32,9 @@ export function HistorySection({ reminderId }: HistorySectionProps): ReactNode {
     dispatch(loadCompletions(reminderId));
   }, [dispatch, reminderId]);
 
+  if (isHiddenWhenEmpty && isEmpty && status !== 'error') {
+    return null;
+  }
   return (
     <Section title={isEmpty ? title : `${title} · ${completions.length}${hasMore ? '+' : ''}`}>
       {!isEmpty && (

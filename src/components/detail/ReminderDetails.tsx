@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deviceTimeZone } from '../../domain/dates/timeZone';
 import { getAverageIntervalDays } from '../../domain/history/completionIntervals';
 import type { Reminder } from '../../domain/items/reminder';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -20,7 +21,7 @@ interface ReminderDetailsProps {
 }
 
 export function ReminderDetails({ reminder }: ReminderDetailsProps): ReactNode {
-  const { id, lastDoneAt, urgentDays, notes } = reminder;
+  const { id, createdAt, lastDoneAt, urgentDays, notes } = reminder;
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useAppSelector(selectToday);
@@ -32,23 +33,29 @@ export function ReminderDetails({ reminder }: ReminderDetailsProps): ReactNode {
     <>
       <SnoozeBanner reminder={reminder} />
       <RowGroup>
-        <DetailRow
-          label={t('detail.repeats')}
-          value={isRepeating ? formatSchedule(reminder, language) : t('detail.noRepeat')}
-        />
-        <DetailRow
-          label={isRepeating ? t('form.lastDone') : t('detail.doneOn')}
-          value={
-            lastDoneAt ? formatRelativeDate(lastDoneAt, today, language) : t('detail.neverDone')
-          }
-        />
+        {isRepeating ? (
+          <DetailRow label={t('detail.repeats')} value={formatSchedule(reminder, language)} />
+        ) : (
+          <DetailRow label={t('detail.kind')} value={t('detail.oneTime')} />
+        )}
+        {isRepeating && lastDoneAt !== null ? (
+          <DetailRow
+            label={t('form.lastDone')}
+            value={formatRelativeDate(lastDoneAt, today, language)}
+          />
+        ) : (
+          <DetailRow
+            label={t('detail.added')}
+            value={formatRelativeDate(deviceTimeZone.getDate(createdAt), today, language)}
+          />
+        )}
         {averageDays !== null && (
           <DetailRow label={t('detail.average')} value={formatInterval(averageDays, language)} />
         )}
         {urgentDays !== null && <UrgentDaysRow urgentDays={urgentDays} />}
       </RowGroup>
       {notes !== null && <NotesCard notes={notes} />}
-      <HistorySection reminderId={id} />
+      <HistorySection reminderId={id} isHiddenWhenEmpty={!isRepeating} />
     </>
   );
 }

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getTintColor, Radius, Spacing } from '../../constants/theme';
 import { isLongExpired } from '../../domain/countdown/warrantyCountdown';
-import { deviceTimeZone } from '../../domain/dates/timeZone';
 import type { ItemSummary } from '../../domain/items/status';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
-import { formatStatusLabel } from '../../i18n/formatStatusLabel';
-import { selectNow } from '../../store/clock/clockSlice';
+import { selectStatusLabel } from '../../store/list/listSelectors';
 import { AppText } from '../common';
 
 interface StatusPillProps {
@@ -19,17 +16,14 @@ interface StatusPillProps {
 export function StatusPill({ summary }: StatusPillProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const language = useLanguage();
-  const now = useAppSelector(selectNow);
+  const statusLabel = useAppSelector(state => selectStatusLabel(state, summary));
   const tone = summary.color === 'neutral' ? 'primary' : summary.color;
 
   function getLabel(): string {
     if (summary.item.type === 'warranty' && summary.status === 'ok') {
       return t('detail.underWarranty');
     }
-    return isLongExpired(summary)
-      ? t('detail.expired')
-      : formatStatusLabel(summary, { language, now, timeZone: deviceTimeZone });
+    return isLongExpired(summary) ? t('detail.expired') : statusLabel;
   }
 
   return (

@@ -1,16 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IndicatorColors, Spacing } from '../../constants/theme';
-import { deviceTimeZone } from '../../domain/dates/timeZone';
 import { getItemName, type Item } from '../../domain/items/item';
-import { getCycleProgress } from '../../domain/items/status';
+import { getCycleProgress, summarizeItem } from '../../domain/items/status';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { useItemSummary } from '../../hooks/useItemSummary';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useTheme } from '../../hooks/useTheme';
 import { formatDueDate } from '../../i18n/formatDueDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectStatusContext } from '../../store/list/listSelectors';
 import { AppText, Card } from '../common';
 import { CountdownLabel } from './CountdownLabel';
 import { ProgressRing } from './ProgressRing';
@@ -26,9 +24,9 @@ interface SummaryCardProps {
 export function SummaryCard({ item }: SummaryCardProps): ReactNode {
   const { colors } = useTheme();
   const language = useLanguage();
-  const today = useAppSelector(selectToday);
+  const statusContext = useAppSelector(selectStatusContext);
   const isLargeText = useIsLargeText();
-  const summary = useItemSummary(item);
+  const summary = summarizeItem(item, statusContext);
   const name = getItemName(item);
   const isNameInline = !isLargeText && name.length <= MAX_INLINE_NAME_LENGTH;
   const title = (
@@ -42,7 +40,7 @@ export function SummaryCard({ item }: SummaryCardProps): ReactNode {
       {!isNameInline && title}
       <View style={styles.row}>
         <ProgressRing
-          progress={getCycleProgress(summary, deviceTimeZone)}
+          progress={getCycleProgress(summary, statusContext.timeZone)}
           color={summary.color === 'neutral' ? colors.primary : IndicatorColors[summary.color]}
         >
           <CountdownLabel summary={summary} />
@@ -51,7 +49,7 @@ export function SummaryCard({ item }: SummaryCardProps): ReactNode {
           {isNameInline && title}
           <StatusPill summary={summary} />
           <AppText variant="caption" color="textSecondary">
-            {formatDueDate(summary, { language, today, timeZone: deviceTimeZone })}
+            {formatDueDate(summary, { ...statusContext, language })}
           </AppText>
         </View>
       </View>

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { type ReactNode, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { Spacing } from '../../constants/theme';
 import { FormLayoutContext } from '../../context/FormLayoutContext';
@@ -56,12 +56,6 @@ export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
     }),
     [isReviewing],
   );
-
-  useEffect(() => {
-    if (isLocked) {
-      Keyboard.dismiss();
-    }
-  }, [isLocked]);
 
   return (
     <ScrollScreen

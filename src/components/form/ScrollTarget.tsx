@@ -3,8 +3,13 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
 import { FormLayoutContext } from '../../context/FormLayoutContext';
 
+export interface ScrollTargetRef {
+  /** Closes the keyboard and scrolls to the fields. */
+  focus: () => void;
+}
+
 interface ScrollTargetProps {
-  ref: Ref<{ focus: () => void }>;
+  ref: Ref<ScrollTargetRef>;
   children: ReactNode;
 }
 

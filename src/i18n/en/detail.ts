@@ -42,9 +42,9 @@ export const detail = {
   coveredUntil: 'Covered until {{date}}',
   dateAtTime: '{{date}} at {{time}}',
   repeats: 'Repeats',
-  noRepeat: 'no',
-  neverDone: 'not yet',
-  doneOn: 'Done',
+  kind: 'Kind',
+  oneTime: 'one-time',
+  added: 'Added',
   average: 'Your average',
   purchased: 'Purchased',
   history: {

@@ -14,7 +14,7 @@ export const form = {
     switchType: 'Make it a reminder',
     saved: 'Warranty saved',
     deleted:
-      'This warranty was deleted on another device. You can save it as a new one, and then add its receipt again.',
+      'This warranty was deleted on another device. You can save it as a new one, without its old receipt.',
   },
   saveAsNew: 'Save as new',
   sourceText: '“{{text}}”',

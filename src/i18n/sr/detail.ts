@@ -46,9 +46,9 @@ export const detail = {
   coveredUntil: 'Važila do {{date}}',
   dateAtTime: '{{date}} u {{time}}',
   repeats: 'Ponavlja se',
-  noRepeat: 'ne',
-  neverDone: 'još nijednom',
-  doneOn: 'Urađeno',
+  kind: 'Vrsta',
+  oneTime: 'jednokratni',
+  added: 'Dodat',
   average: 'Vaš prosek',
   purchased: 'Kupljeno',
   history: {

@@ -14,7 +14,7 @@ export const form = {
     switchType: 'Ipak podsetnik',
     saved: 'Garancija je sačuvana',
     deleted:
-      'Ova garancija je obrisana na drugom uređaju. Možete je sačuvati kao novu, pa ponovo dodati račun.',
+      'Ova garancija je obrisana na drugom uređaju. Možete je sačuvati kao novu, bez starog računa.',
   },
   saveAsNew: 'Sačuvaj kao novo',
   sourceText: '„{{text}}“',
