@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { ScrollView, View } from 'react-native';
 import { NOW, TODAY } from '../../tests/support/builders';
 import { renderScreen } from '../../tests/support/renderScreen';
@@ -141,7 +141,7 @@ describe('ReminderFormScreen', () => {
 
       await submitPassedTime();
 
-      expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 140 });
+      await waitFor(() => expect(ScrollView.prototype.scrollTo).toHaveBeenCalledWith({ y: 140 }));
     });
 
     it('removes the error when a later date is chosen', async () => {

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import has from 'lodash/has';
 import { type ReactNode, useMemo } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +24,18 @@ import { type FormTarget, useFormExit } from '../hooks/useFormExit';
 import { useValidationContext } from '../hooks/useValidationContext';
 import { createReminder, updateReminder } from '../store/items/itemThunks';
 import type { ReminderFormSource, RootScreenProps } from '../types/navigation';
+
+/** Top to bottom. The form's own order is that of mounting, which a switch of schedule changes. */
+const FIELD_ORDER = [
+  'name',
+  'schedule.intervalDays',
+  'schedule.lastDoneAt',
+  'schedule.calendarInterval',
+  'schedule.dueDate',
+  'schedule.dueTime',
+  'notes',
+  'urgentDays',
+] as const;
 
 function getSourceValues(
   source: ReminderFormSource | undefined,
@@ -52,7 +65,8 @@ export function ReminderFormScreen({
     () => createReminderFormSchema(saved, validationContext),
     [saved, validationContext],
   );
-  const { control, formState, getValues, handleSubmit } = useForm({
+  const { control, formState, getValues, handleSubmit, setFocus } = useForm({
+    shouldFocusError: false,
     resolver: zodResolver(schema),
     defaultValues: saved
       ? getSavedReminderValues(saved, defaultsContext)
@@ -62,12 +76,14 @@ export function ReminderFormScreen({
   const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'name');
   const { guard, saveAndClose, switchType } = useFormExit(target, formState.isDirty);
 
-  const submit = handleSubmit(fields =>
-    saveAndClose(
-      saved && !isDeleted
-        ? updateReminder(saved.id, getChangedFields(saved, fields))
-        : createReminder(fields),
-    ),
+  const submit = handleSubmit(
+    fields =>
+      saveAndClose(
+        saved && !isDeleted
+          ? updateReminder(saved.id, getChangedFields(saved, fields))
+          : createReminder(fields),
+      ),
+    errors => setFocus(FIELD_ORDER.find(name => has(errors, name)) ?? 'name'),
   );
 
   return (

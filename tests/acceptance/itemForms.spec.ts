@@ -83,14 +83,14 @@ test('an urgent window of its own makes only that item urgent', async ({ page, o
   await expect(page.getByRole('heading', { name: '1 needs attention' })).toBeVisible();
 });
 
-test('a failed Save brings a missing date into view', async ({ page, t, openHome }) => {
+test('a failed Save brings the first of its errors into view', async ({ page, t, openHome }) => {
   await openHome();
   await openNewForm(page, t, 'reminder');
   await page.setViewportSize({ width: 320, height: 400 });
   await fillTextbox(page, 'Name', 'Dentist');
   await clickRadio(page, 'One-time');
   await clickButton(page, 'More options');
-  await fillTextbox(page, 'Urgent window', '2');
+  await fillTextbox(page, 'Urgent window', '61');
   await expect(getButtonByTitle(page, 'Due date')).not.toBeInViewport();
 
   await clickButton(page, 'Save');

@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
 import { getScheduledDate, getSnoozedDate } from '../../domain/items/dueDate';
 import type { Reminder } from '../../domain/items/reminder';
+import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSaveChange } from '../../hooks/useSaveChange';
-import { formatDate } from '../../i18n/formatDate';
+import { formatNearDate } from '../../i18n/formatDate';
+import { selectToday } from '../../store/clock/clockSlice';
 import { snoozeReminder } from '../../store/items/itemThunks';
 import { Banner } from '../common';
 
@@ -18,11 +20,17 @@ export function SnoozeBanner({ reminder }: SnoozeBannerProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
   const saveChange = useSaveChange();
+  const today = useAppSelector(selectToday);
   if (getSnoozedDate(reminder, deviceTimeZone) === null) {
     return null;
   }
 
-  const date = formatDate(getScheduledDate(reminder, deviceTimeZone), 'full', language);
+  const date = formatNearDate(
+    getScheduledDate(reminder, deviceTimeZone),
+    'dayMonth',
+    today,
+    language,
+  );
   return (
     <Banner
       tone="primary"
