@@ -1,4 +1,5 @@
-import { useEffect, useRef, useState } from 'react';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { Warranty } from '../domain/items/warranty';
 import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
 import { matchReceiptError } from '../domain/receipts/ReceiptError';
@@ -47,22 +48,16 @@ export interface ReceiptDraft {
 /** Holds a form's receipt. Pass the `warranty` that the form opened with, or none for a new one. */
 export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const route = useRoute();
   const { device, photos } = useServices();
   const [newItemId] = useState(() => device.createId());
   const [isRemoved, setIsRemoved] = useState(false);
   const [photo, setPhoto] = useState<DraftPhoto | null>(null);
   const [activity, setActivity] = useState<ReceiptActivity>({ status: 'idle' });
-  const isMounted = useRef(false);
   const itemId = warranty?.id ?? newItemId;
   const initialKey = warranty?.receiptKey ?? null;
   const storedKey = isRemoved ? null : initialKey;
-
-  useEffect(() => {
-    isMounted.current = true;
-    return () => {
-      isMounted.current = false;
-    };
-  }, []);
 
   useEffect(
     () => () => {
@@ -72,6 +67,11 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
     },
     [photo, photos],
   );
+
+  /** Reads the navigation state, because a discarded form stays mounted during its transition. */
+  function isFormOpen(): boolean {
+    return navigation.getState()?.routes.some(({ key }) => key === route.key) ?? false;
+  }
 
   async function attachPhoto(
     getSourceUri: GetSourceUri,
@@ -84,7 +84,7 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
       }
       setActivity({ status: 'preparing' });
       const newPhoto = await dispatch(prepareReceiptPhoto(sourceUri));
-      if (!isMounted.current) {
+      if (!isFormOpen()) {
         await photos.removeTemporaryFile(newPhoto.uri);
         return;
       }
@@ -109,7 +109,7 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
     }
     const onProgress = (progress: number): void => setActivity({ status: 'uploading', progress });
     async function saveUnlessDiscarded(receiptKey: string): Promise<void> {
-      if (isMounted.current) {
+      if (isFormOpen()) {
         await saveWarranty({ itemId, receiptKey });
       }
     }
