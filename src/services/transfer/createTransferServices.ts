@@ -1,4 +1,6 @@
-// SCAFFOLD
-export function createTransferServices(): object {
-  return {};
+import type { TransferServices } from '../../types/transfer';
+import { documentPicker } from './documentPicker';
+
+export function createTransferServices(): TransferServices {
+  return { documentPicker };
 }

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { Spacing } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useTheme } from '../../hooks/useTheme';
+import { AppText, ProgressBar } from '../common';
+
+interface ImportProgressProps {
+  title: string;
+  /** From 0 to 1; omitted when the duration is unknown. */
+  progress?: number;
+}
+
+export function ImportProgress({ title, progress }: ImportProgressProps): ReactNode {
+  const { colors } = useTheme();
+  useAnnouncement(title);
+  return (
+    <View style={styles.container}>
+      <ActivityIndicator aria-hidden size="large" color={colors.primary} />
+      <AppText role="heading" variant="heading" align="center">
+        {title}
+      </AppText>
+      {progress !== undefined && <ProgressBar progress={progress} label={title} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, justifyContent: 'center', gap: Spacing.lg, padding: Spacing.xxl },
+});
