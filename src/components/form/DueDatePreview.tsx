@@ -1,6 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 import { previewDueDate } from '../../domain/forms/previewDueDate';
+import { createScheduleSchema } from '../../domain/forms/scheduleSchema';
 import type { Reminder } from '../../domain/items/reminder';
 import { useValidationContext } from '../../hooks/useValidationContext';
 import type { ReminderControlProps } from '../../types/forms';
@@ -13,7 +14,12 @@ interface DueDatePreviewProps extends ReminderControlProps {
 
 export function DueDatePreview({ control, saved }: DueDatePreviewProps): ReactNode {
   const validationContext = useValidationContext();
-  const schedule = useWatch({ control, name: 'schedule' });
-  const dueDate = previewDueDate(schedule, saved, validationContext);
-  return dueDate === null ? null : <DatePreview subject={schedule.kind} date={dueDate} />;
+  const values = useWatch({ control, name: 'schedule' });
+  const schema = useMemo(
+    () => createScheduleSchema(saved, validationContext),
+    [saved, validationContext],
+  );
+  const schedule = schema.safeParse(values).data;
+  const dueDate = schedule ? previewDueDate(schedule, saved, validationContext) : null;
+  return dueDate === null ? null : <DatePreview subject={values.kind} date={dueDate} />;
 }

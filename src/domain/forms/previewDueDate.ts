@@ -5,8 +5,7 @@ import { isCompleted } from '../items/item';
 import type { Reminder } from '../items/reminder';
 import { createRecordMetadata } from '../records/syncedRecord';
 import type { ValidationContext } from './fieldSchemas';
-import { createScheduleSchema, type ScheduleFields } from './scheduleSchema';
-import type { ScheduleValues } from './scheduleValues';
+import type { ScheduleFields } from './scheduleSchema';
 
 function buildUnsavedReminder(schedule: ScheduleFields, now: number): Reminder {
   return {
@@ -24,20 +23,16 @@ function buildUnsavedReminder(schedule: ScheduleFields, now: number): Reminder {
 }
 
 /**
- * Returns the due date that saving `values` would give, or null when they are invalid or the
- * reminder stays completed. `saved` is the reminder that is being edited.
+ * Returns the due date that saving `schedule` would give, or null when the reminder stays
+ * completed. `saved` is the reminder that is being edited.
  */
 export function previewDueDate(
-  values: ScheduleValues,
+  schedule: ScheduleFields,
   saved: Reminder | undefined,
-  context: ValidationContext,
+  { timeZone, getNow }: ValidationContext,
 ): CalendarDate | null {
-  const schedule = createScheduleSchema(saved, context).safeParse(values).data;
-  if (!schedule) {
-    return null;
-  }
   const reminder = saved
     ? resetStaleDoneState(saved, { ...saved, ...schedule })
-    : buildUnsavedReminder(schedule, context.getNow());
-  return isCompleted(reminder) ? null : getDueDate(reminder, context.timeZone);
+    : buildUnsavedReminder(schedule, getNow());
+  return isCompleted(reminder) ? null : getDueDate(reminder, timeZone);
 }
