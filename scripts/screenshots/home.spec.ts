@@ -28,14 +28,15 @@ test('home on the first run', async ({ page, t, openHome, captureScreen }) => {
 test('home with items', async ({ page, t, language, openHome, captureScreen }) => {
   await openHome(buildDemoRecords(language));
   const searchField = page.getByRole('searchbox');
-  await expect(
-    page.getByRole('heading', { name: t('home.title.urgent', { count: 4 }) }),
-  ).toBeVisible();
+  const title = page.getByRole('heading', { name: t('home.title.urgent', { count: 4 }) });
+  await expect(title).toBeVisible();
   await captureScreen('home');
 
   await searchField.hover();
   await page.mouse.wheel(0, 3000);
   await captureScreen('home-end');
+  await page.mouse.wheel(0, -3000);
+  await expect(title).toBeInViewport({ ratio: 1 });
 
   await searchField.fill('piano');
   await captureScreen('home-no-results');
@@ -54,10 +55,9 @@ test('home with items', async ({ page, t, language, openHome, captureScreen }) =
 
 test('home offline after Done', async ({ page, context, t, language, openHome, captureScreen }) => {
   await openHome(buildDemoRecords(language));
-  await expect(
-    page.getByRole('heading', { name: t('home.title.urgent', { count: 4 }) }),
-  ).toBeVisible();
+  await expect(page.getByText(t('home.title.urgent', { count: 4 }))).toBeVisible();
   await context.setOffline(true);
+  await expect(page.getByText(t('home.offline.title'))).toBeVisible();
   await page
     .getByRole('button', { name: t('home.row.markDone', { name: '' }) })
     .first()
@@ -79,10 +79,12 @@ test('home with long names', async ({ page, openHome, captureScreen }) => {
   await expect(page.getByText(LONG_NAME, { exact: true })).toHaveCount(3);
   await captureScreen('home-long-names');
 
-  const { x, y } = await page.getByText(LONG_NAME).first().boundingBox();
-  await page.mouse.move(x + 120, y);
+  // The drag starts above the Done button, where it presses nothing.
+  const doneButton = page.getByRole('button', { name: t('home.row.markDone', { name: '' }) });
+  const { x, y } = await doneButton.first().boundingBox();
+  await page.mouse.move(x + 20, y - 8);
   await page.mouse.down();
-  await page.mouse.move(x, y, { steps: 12 });
+  await page.mouse.move(x - 100, y - 8, { steps: 12 });
   await captureScreen('home-swipe');
 });
 

@@ -76,7 +76,7 @@ export const ItemRow = memo(function MemoizedItemRow({
               {details.map(detail => ` · ${detail}`)}
             </AppText>
             {kind !== 'oneTime' && !isProjected && (
-              <View style={styles.progress}>
+              <View style={[styles.progress, !canToggleDone && !hasReceipt && styles.inset]}>
                 <ProgressBar
                   progress={getCycleProgress(summary, deviceTimeZone)}
                   color={IndicatorColors[color]}
@@ -84,9 +84,9 @@ export const ItemRow = memo(function MemoizedItemRow({
               </View>
             )}
           </View>
-          {!canToggleDone && (
+          {hasReceipt && (
             <View style={styles.receipt}>
-              {hasReceipt && <Icon name="receipt-text-outline" color="textSecondary" />}
+              <Icon name="receipt-text-outline" color="textSecondary" />
             </View>
           )}
         </Touchable>
@@ -115,5 +115,7 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, marginLeft: Spacing.md, marginRight: Spacing.sm },
   progress: { marginTop: Spacing.xs + 2 },
+  // Aligns the bar with those of the rows that end in a button or a receipt mark.
+  inset: { marginRight: Sizes.touchTarget },
   receipt: { width: Sizes.touchTarget, alignItems: 'center' },
 });
