@@ -3,6 +3,7 @@ import { buildSettings } from '../../tests/support/builders';
 import { renderScreen } from '../../tests/support/renderScreen';
 import { pressButton, pressControl } from '../../tests/support/userActions';
 import { darkTheme } from '../constants/theme';
+import { selectSettings } from '../store/settings/settingsSelectors';
 
 describe('SettingsScreen', () => {
   it.each([
@@ -43,6 +44,15 @@ describe('SettingsScreen', () => {
     expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
       color: darkTheme.colors.text,
     });
+  });
+
+  it('withdraws the AI consent', async () => {
+    const settings = buildSettings({ aiConsent: true });
+    const { store } = await renderScreen('Settings', { settings });
+
+    await pressControl('switch', 'Let AI read my text');
+
+    expect(selectSettings(store.getState()).aiConsent).toBe(false);
   });
 
   it('reports a change that storage refused', async () => {

@@ -6,6 +6,7 @@ import { AccountSection } from '../components/settings/AccountSection';
 import { AppearanceSection } from '../components/settings/AppearanceSection';
 import { DataSection } from '../components/settings/DataSection';
 import { NotificationSection } from '../components/settings/NotificationSection';
+import { PrivacySection } from '../components/settings/PrivacySection';
 import { UrgentWindowSection } from '../components/settings/UrgentWindowSection';
 
 export function SettingsScreen(): ReactNode {
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
       <NotificationSection />
       <AppearanceSection />
       <DataSection />
+      <PrivacySection />
       <AccountSection />
     </ScrollScreen>
   );

@@ -10,4 +10,9 @@ export const settings = {
   appearance: 'Appearance',
   theme: { title: 'Theme', system: 'System', light: 'Light', dark: 'Dark' },
   language: 'Language',
+  privacy: {
+    title: 'Privacy',
+    aiConsent: 'Let AI read my text',
+    aiConsentExplanation: 'Sentences you send may go to an outside AI service',
+  },
 } as const;

@@ -11,4 +11,9 @@ export const settings = {
   appearance: 'Izgled',
   theme: { title: 'Tema', system: 'Sistemska', light: 'Svetla', dark: 'Tamna' },
   language: 'Jezik',
+  privacy: {
+    title: 'Privatnost',
+    aiConsent: 'AI sme da čita tekst',
+    aiConsentExplanation: 'Unete rečenice mogu se slati spoljnom AI servisu',
+  },
 };
