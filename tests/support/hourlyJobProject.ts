@@ -17,11 +17,10 @@ import { createRecordingGateway } from './recordingGateway';
 export type HourlyJobProject = ReturnType<typeof createHourlyJobProject>;
 
 /**
- * Returns an empty project on the Firestore emulator, as the Admin SDK's default app. The job scans
+ * Returns a project on the Firestore emulator, as the Admin SDK's default app. The job scans
  * all users, so it cannot share a project with other tests.
  */
-export function createHourlyJobProject() {
-  const projectId = `demo-job-${randomUUID().slice(0, 8)}`;
+export function createHourlyJobProject(projectId = `demo-job-${randomUUID().slice(0, 8)}`) {
   const app = initializeApp({ projectId });
   const firestore = getFirestore(app);
   const repository = createFirestoreRepository(firestore);
@@ -44,12 +43,19 @@ export function createHourlyJobProject() {
     return writeRecords(userId, [{ ...record, fieldUpdatedAt }], now);
   }
 
+  async function clearDocuments() {
+    const documentsPath = `projects/${projectId}/databases/(default)/documents`;
+    const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${documentsPath}`;
+    await fetch(url, { method: 'DELETE' });
+  }
+
   return {
     firestore,
     repository,
     gateway,
     writeRecords,
     writeSettings,
+    clearDocuments,
     /** Adds a user with one device, whose token is `token-{userId}`. */
     async seedUser(userId: string, items: Item[], settings: Partial<Settings> = {}, now = NOW) {
       await Promise.all([
@@ -64,9 +70,7 @@ export function createHourlyJobProject() {
       return gateway.sentNotifications.splice(0);
     },
     async deleteProject() {
-      const documentsPath = `projects/${projectId}/databases/(default)/documents`;
-      const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/emulator/v1/${documentsPath}`;
-      await fetch(url, { method: 'DELETE' });
+      await clearDocuments();
       await firestore.terminate();
       await deleteApp(app);
     },

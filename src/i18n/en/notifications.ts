@@ -4,7 +4,7 @@ export const notifications = {
   reminders: 'Reminders',
   warranties: 'Warranties',
   keepReminding: 'Keep reminding me',
-  keepRemindingExplanation: 'A summary each morning while a reminder is overdue',
+  keepRemindingExplanation: 'A daily summary of overdue reminders',
   morningHour: 'Morning hour',
   morningHourExplanation:
     'You’re notified at this hour when an item becomes urgent, on its due day, and once it’s overdue.',

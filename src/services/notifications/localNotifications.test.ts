@@ -40,6 +40,7 @@ function mockSettings(authorizationStatus, alarm = AndroidNotificationSetting.EN
 describe('localNotifications on Android', () => {
   beforeEach(() => {
     jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(33);
   });
 
   it('displays a reminder with its icon, channel and buttons', async () => {
@@ -117,6 +118,13 @@ describe('localNotifications on Android', () => {
     mockSettings(AuthorizationStatus.DENIED);
 
     await localNotifications.requestPermission();
+
+    expect(await localNotifications.getPermissions()).toMatchObject({ status: 'denied' });
+  });
+
+  it('reports DENIED as denied on Android 12, which has no prompt', async () => {
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(32);
+    mockSettings(AuthorizationStatus.DENIED);
 
     expect(await localNotifications.getPermissions()).toMatchObject({ status: 'denied' });
   });

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { NotificationPermissions } from '../../types/notifications';
 
 const PERMISSION_REQUESTED_KEY = 'notifications/v1/permissionRequested';
+const ANDROID_13_API_LEVEL = 33;
 
 async function getPermissionStatus(
   authorizationStatus: AuthorizationStatus,
@@ -11,12 +12,12 @@ async function getPermissionStatus(
   if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
     return 'granted';
   }
-  // Android also reports DENIED before the first prompt.
-  const wasRequested =
-    Platform.OS === 'android'
-      ? (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null
-      : authorizationStatus === AuthorizationStatus.DENIED;
-  return wasRequested ? 'denied' : 'undetermined';
+  // Where Android has a prompt, it also reports DENIED before the first one.
+  const hasAndroidPrompt = Platform.OS === 'android' && Platform.Version >= ANDROID_13_API_LEVEL;
+  const isDenied = hasAndroidPrompt
+    ? (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null
+    : authorizationStatus === AuthorizationStatus.DENIED;
+  return isDenied ? 'denied' : 'undetermined';
 }
 
 export async function getPermissions(): Promise<NotificationPermissions> {
