@@ -8,8 +8,7 @@ import { type ColumnIndexes, matchColumns } from './matchColumns';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_HEADER_ROW_NUMBER = 20;
-/** Excel's limit. */
-const MAX_COLUMN_COUNT = 16_384;
+const MAX_COLUMN_COUNT = 256;
 
 const TEXT_COLUMNS = new Set<Column>(['name', 'store', 'serialNumber', 'notes']);
 /** Marks a missing date or number. In a text column it is the user's text. */
@@ -34,8 +33,9 @@ interface Table {
   unreadColumns: string[];
 }
 
-function trimValues(values: string[]): string[] {
-  return values.map(value => value.trim());
+interface DataRow {
+  rowNumber: number;
+  values: string[];
 }
 
 /** The delimiter is the one that yields a header; a title above it misleads Papa's own detection. */
@@ -56,6 +56,27 @@ function findHeader(text: string): Header {
   throw new ImportError({ code: 'noHeader' });
 }
 
+/** Parses row by row, because a spreadsheet may save a million empty rows after its data. */
+function parseDataRows(text: string, { delimiter, rowIndex, titles }: Header): DataRow[] {
+  const rows: DataRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    step({ data, errors }) {
+      rowNumber += 1;
+      if (errors.some(error => error.type === 'Quotes')) {
+        throw new ImportError({ code: 'unbalancedQuote', rowNumber });
+      }
+      const values = data.map(value => value.trim());
+      if (rowNumber > rowIndex + 1 && values.some(Boolean) && !isEqual(values, titles)) {
+        rows.push({ rowNumber, values });
+        assertRowCount(rows.length);
+      }
+    },
+  });
+  return rows;
+}
+
 function getCells(values: string[], { titles, columnIndexes }: Header): Cells {
   const cells: Cells = {};
   columnIndexes.forEach((index, column) => {
@@ -68,7 +89,7 @@ function getCells(values: string[], { titles, columnIndexes }: Header): Cells {
 }
 
 /** A column without a header is named by its position, such as "#7". */
-function findUnreadColumns(rows: { values: string[] }[], header: Header): string[] {
+function findUnreadColumns(rows: DataRow[], header: Header): string[] {
   const readIndexes = new Set(header.columnIndexes.values());
   return header.titles.flatMap((title, index) => {
     const isUnread = !readIndexes.has(index) && rows.some(({ values }) => values[index]);
@@ -81,15 +102,7 @@ export function parseTable(fileText: string): Table {
   // Papa expects one kind of line ending in a file.
   const text = fileText.replace(/\r\n?/g, '\n');
   const header = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter: header.delimiter });
-  const quoteError = errors.find(error => error.type === 'Quotes');
-  if (quoteError) {
-    throw new ImportError({ code: 'unbalancedQuote', rowNumber: (quoteError.row ?? 0) + 1 });
-  }
-  const dataRows = data
-    .map((values, index) => ({ rowNumber: index + 1, values: trimValues(values) }))
-    .slice(header.rowIndex + 1)
-    .filter(({ values }) => values.some(Boolean) && !isEqual(values, header.titles));
+  const dataRows = parseDataRows(text, header);
   assertRowCount(dataRows.length);
 
   const columnCount = header.titles.length;
