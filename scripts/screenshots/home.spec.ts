@@ -66,7 +66,7 @@ test('home offline after Done', async ({ page, context, t, language, openHome, c
   await captureScreen('home-offline-done');
 });
 
-test('home with long names', async ({ page, openHome, captureScreen }) => {
+test('home with long names', async ({ page, t, openHome, captureScreen }) => {
   const reminder = buildReminder({ name: LONG_NAME, lastDoneAt: getRelativeDate(-31) });
   const snooze = createSnooze(reminder, getRelativeDate(3), deviceTimeZone);
   const warranty = buildWarranty({
