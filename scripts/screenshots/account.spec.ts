@@ -90,6 +90,7 @@ test('account deletion', async ({ page, context, t, user, openHome, captureScree
 
   await context.setOffline(true);
   await fillConfirmationWord(page, t);
+  await expect(page.getByText(t('account.deletion.offline'))).toBeVisible();
   await captureScreen('delete-account-offline');
 
   await context.setOffline(false);

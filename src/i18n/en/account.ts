@@ -23,7 +23,7 @@ export const account = {
     warning: 'This can’t be undone',
     message: 'Everything in your account is deleted, here and on your other phones.',
     reminders: 'Reminders and their history',
-    warranties: 'Warranties and receipt photos',
+    warranties: 'Warranties and receipts',
     exportFirst: 'Export your data first',
     word: 'DELETE',
     wordLabel: 'Type {{word}} to confirm',

@@ -35,7 +35,7 @@ export const auth = {
   },
   inbox: {
     title: 'Check your inbox',
-    hint: 'Nothing after a minute? Look in your spam folder.',
+    hint: 'No email? Look in your spam folder.',
     resend: 'Send again',
     resent: 'Sent again. Use the newest email.',
     changeEmail: 'Change address',
