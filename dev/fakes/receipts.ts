@@ -14,7 +14,7 @@ export interface FileMap {
   delete(key: string): unknown;
 }
 
-export interface FakeReceiptServer {
+interface FakeReceiptServer {
   /** Returns the store of one phone. `getUserId` returns null while that phone is signed out. */
   createStore(getUserId: () => Promise<string | null>): ReceiptStore;
   /** Returns the object that a signed link names. */

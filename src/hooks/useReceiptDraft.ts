@@ -12,7 +12,7 @@ import { useServices } from './useServices';
 export type ReceiptFailure =
   'galleryDenied' | 'tooLarge' | 'unreadable' | 'offline' | 'notConfigured' | 'uploadFailed';
 
-export type ReceiptActivity =
+type ReceiptActivity =
   | { status: 'idle' }
   | { status: 'preparing' }
   | { status: 'uploading'; progress: number }

@@ -3,7 +3,7 @@ import { MAX_RECEIPT_BYTES } from '../../src/domain/receipts/limits';
 import type { ReceiptStore } from '../../src/types/receipts';
 import { buildPhoto } from '../support/receiptFixtures';
 
-export interface ContractSubject {
+interface ContractSubject {
   ownerId: string;
   owner: ReceiptStore;
   /** Another client of the owner's account. */

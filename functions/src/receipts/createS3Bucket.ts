@@ -11,7 +11,7 @@ const REQUEST_TIMEOUT_MS = 15_000;
 const RETRY_COUNT = 3;
 const SIGNATURE_TIME_FORMAT = 'YYYYMMDD[T]HHmmss[Z]';
 
-export interface S3Settings {
+interface S3Settings {
   /** The bucket's address, in path style or virtual-hosted style. */
   bucketUrl: string;
   region: string;

@@ -1,4 +1,4 @@
-export type ReceiptErrorCode =
+type ReceiptErrorCode =
   'downloadFailed' | 'galleryDenied' | 'linkRefused' | 'notConfigured' | 'offline' | 'tooLarge';
 
 /** A failure that the app handles differently from an unknown one. */
