@@ -1,9 +1,8 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { z } from 'zod';
 import { draftRequestSchema } from '../../src/domain/drafts/draft';
 
-export const DEVELOPMENT_CASE_FILE = path.join(__dirname, 'cases', 'development.jsonl');
+export const DEVELOPMENT_CASE_FILE = 'scripts/evaluation/cases/development.jsonl';
 
 const draftCaseSchema = draftRequestSchema.extend({
   id: z.string(),

@@ -1,10 +1,10 @@
 import { CallbackManager } from '@langchain/core/callbacks/manager';
 import {
   buildAiContent,
-  respondWithJson,
   respondWithMessage,
   startAiServer,
 } from '../../../../tests/support/aiServer';
+import { respondWithJson } from '../../../../tests/support/jsonServer';
 import { buildDraftRequest, DEVICE_DATE } from '../../../../tests/support/draftFixtures';
 import { readDraft } from '../readDraft';
 import { createAiExtractor } from './createAiExtractor';
