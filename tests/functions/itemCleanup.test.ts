@@ -8,6 +8,7 @@ import { getDocumentPath } from '../../src/domain/records/documents';
 import { createTombstone } from '../../src/sync/mergeRecord';
 import { buildCompletion, buildReminder, buildWarranty, NOW } from '../support/builders';
 import { createTestUser } from '../support/testUser';
+import { waitForRemoval } from '../support/waitForRemoval';
 
 let userId: string;
 
@@ -21,17 +22,6 @@ async function seedItemWithHistory(item: Item) {
     document: adminFirestore.doc(getDocumentPath(userId, item)),
     history: [adminFirestore.doc(getDocumentPath(userId, completion)), logEntry],
   };
-}
-
-function waitForRemoval(document: DocumentReference) {
-  return new Promise<void>((resolve, reject) => {
-    const unsubscribe = document.onSnapshot(snapshot => {
-      if (!snapshot.exists) {
-        unsubscribe();
-        resolve();
-      }
-    }, reject);
-  });
 }
 
 async function deleteAndWaitForCleanup(item: Item) {
