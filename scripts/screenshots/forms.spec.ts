@@ -48,7 +48,7 @@ test('draft review', async ({ page, t, language, captureScreen }) => {
   await fillTextbox(page, t('home.entry.label'), TEXTS[language].purchase);
   await clickButton(page, t('home.entry.submit'));
   await clickButton(page, t('home.consent.accept'));
-  await expect(page.getByText(t('form.notSavedYet'))).toBeVisible();
+  await expect(page.getByText(t('form.purchaseDateHint'))).toBeVisible();
   await captureScreen('form-review-warranty');
 
   await clickButton(page, t('form.warranty.switchType'));

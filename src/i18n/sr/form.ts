@@ -56,7 +56,7 @@ export const form = {
   preview: {
     repeating: { upcoming: 'Sledeći put: {{date}},', past: 'Rok je bio: {{date}},' },
     oneTime: { upcoming: 'Rok: {{date}},', past: 'Rok je bio: {{date}},' },
-    warranty: { upcoming: 'Ističe {{date}},', past: 'Istekla {{date}},' },
+    warranty: { upcoming: 'Ističe {{date}} ·', past: 'Istekla {{date}} ·' },
   },
   errors: {
     required: 'Popunite ovo polje',
