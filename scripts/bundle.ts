@@ -13,6 +13,7 @@ interface BundleSummary {
 
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 const PLATFORMS = ['android', 'ios'];
+const HERMESC_FLAGS = ['-O', '-w', '-emit-binary', '-output-source-map'];
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -46,7 +47,7 @@ function compileBytecode(bundlePath: string, bytecodePath: string): void {
     throw new Error(`hermes-compiler has no executable for platform ${process.platform}`);
   }
   const executablePath = require.resolve(`hermes-compiler/hermesc/${hermescPath}`);
-  execFileSync(executablePath, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
+  execFileSync(executablePath, [...HERMESC_FLAGS, '-out', bytecodePath, bundlePath], {
     stdio: 'inherit',
   });
 }
