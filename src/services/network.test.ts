@@ -1,29 +1,33 @@
-import NetInfo from '@react-native-community/netinfo';
+import { waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter, NativeModules } from 'react-native';
 import { createNetwork } from './network';
 
-jest.mock('@react-native-community/netinfo', () =>
-  require('@react-native-community/netinfo/jest/netinfo-mock'),
-);
+// The Jest preset mocks only the native module, so NetInfo's own JavaScript runs.
+NativeModules.RNCNetInfo.getCurrentState.mockResolvedValue({ type: 'wifi', isConnected: true });
 
-beforeEach(() => jest.clearAllMocks());
+async function subscribeUntilFirstState() {
+  const listener = jest.fn();
+  createNetwork().subscribe(listener);
+  await waitFor(() => expect(listener).toHaveBeenCalledWith(true));
+  return listener.mockClear();
+}
 
 it.each([
   [true, true],
   [false, false],
   [null, true],
-])('reports isConnected %s as online %s', (isConnected, expected) => {
-  const listener = jest.fn();
-  createNetwork().subscribe(listener);
-  const [emitState] = jest.mocked(NetInfo.addEventListener).mock.calls[0];
+])('reports a change to isConnected %s as online %s', async (isConnected, expected) => {
+  const listener = await subscribeUntilFirstState();
 
-  emitState({ isConnected, isInternetReachable: false });
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', { type: 'unknown', isConnected });
 
-  expect(listener).toHaveBeenCalledWith(expected);
+  expect(listener).toHaveBeenLastCalledWith(expected);
 });
 
-it('turns off the polling of an outside host', () => {
-  createNetwork();
+it('polls no outside host', async () => {
+  const fetch = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('unexpected request'));
 
-  const [configuration] = jest.mocked(NetInfo.configure).mock.calls[0];
-  expect(configuration.reachabilityShouldRun?.()).toBe(false);
+  await subscribeUntilFirstState();
+
+  expect(fetch).not.toHaveBeenCalled();
 });
