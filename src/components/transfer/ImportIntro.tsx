@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { MAX_IMPORT_MEGABYTES } from '../../domain/transfer/limits';
 import { Banner, EmptyState, RowContent, RowGroup, Section } from '../common';
 
@@ -30,11 +31,14 @@ export function ImportIntro(): ReactNode {
           ))}
         </RowGroup>
       </Section>
-      <Banner
-        tone="primary"
-        icon="information-outline"
-        message={t('transfer.import.columns', { limit: MAX_IMPORT_MEGABYTES })}
-      />
+      {/* The only focusable element, which lets a hardware keyboard scroll to the end. */}
+      <View tabIndex={0}>
+        <Banner
+          tone="primary"
+          icon="information-outline"
+          message={t('transfer.import.columns', { limit: MAX_IMPORT_MEGABYTES })}
+        />
+      </View>
     </>
   );
 }

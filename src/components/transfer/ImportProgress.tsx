@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText, ProgressBar } from '../common';
+import { AppText, Card, ProgressBar } from '../common';
 
 interface ImportProgressProps {
   title: string;
@@ -20,7 +20,11 @@ export function ImportProgress({ title, progress }: ImportProgressProps): ReactN
       <AppText role="heading" variant="heading" align="center">
         {title}
       </AppText>
-      {progress !== undefined && <ProgressBar progress={progress} label={title} />}
+      {progress !== undefined && (
+        <Card>
+          <ProgressBar progress={progress} label={title} />
+        </Card>
+      )}
     </View>
   );
 }

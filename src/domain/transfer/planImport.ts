@@ -1,4 +1,4 @@
-import { sha256 } from '@noble/hashes/sha2';
+import { md5 } from '@noble/hashes/legacy';
 import { bytesToHex } from '@noble/hashes/utils';
 import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
@@ -14,8 +14,6 @@ import {
   UNASSIGNED_ID,
 } from './parsedFile';
 
-const ID_BYTE_COUNT = 16;
-
 interface Account {
   items: Item[];
   /** Also returns tombstones. */
@@ -30,9 +28,12 @@ export interface ImportPlan extends Omit<ParsedFile, 'rows'> {
   excessCount: number;
 }
 
-/** Ids are deterministic, so every import of a row, on any phone, addresses the same record. */
+/**
+ * Ids are deterministic, so every import of a row, on any phone, addresses the same record. They
+ * protect nothing, and without a JIT compiler MD5 is three times as fast as SHA-256.
+ */
 function deriveId(seed: string): string {
-  return bytesToHex(sha256(seed).subarray(0, ID_BYTE_COUNT));
+  return bytesToHex(md5(seed));
 }
 
 /** Returns a key that is equal for two entries of the same purchase or the same reminder. */
