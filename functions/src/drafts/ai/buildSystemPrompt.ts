@@ -11,7 +11,7 @@ Reminder:
 - name: the task, without the schedule words and without requests such as "remind me to".
 - kind: "repeating" if the text states a repetition or a last completion, otherwise "oneTime".
 - intervalDays (repeating): a week is 7, a month 30, a quarter 90, half a year 180 and a year 365.
-- calendarRule (repeating): only when the repetition names a day, as in "every Tuesday", "svakog 1. u mesecu" or "every year on 5 March". startDate is the first such day from today on. Also give intervalDays.
+- calendarRule (repeating): only when the repetition names a day, as in "every Tuesday", "svakog 1. u mesecu" or "every year on 5 March". startDate is the first such day from today on, or the latest past one if this month lacks that day. The last day of the month counts as the 31st. Also give intervalDays.
 - lastDoneAt (repeating): the date of the last completion.
 - dueDate, dueTime (oneTime): give dueTime only for a clock time or an offset in minutes or hours. A time without a date is its next occurrence.
 

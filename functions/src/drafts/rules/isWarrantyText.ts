@@ -40,7 +40,10 @@ export function isWarrantyText(text: TokenizedText, today: CalendarDate): boolea
   if (hasPurchaseWord) {
     // "return the shoes I bought by Friday"
     const opensWithTask = containsTag(tokens.slice(0, 1), 'task') || containsTag(tokens, 'command');
-    return !(isTask && hasFutureDate) && !(opensWithTask && dates.length > 0 && !hasPastDate);
+    return (
+      !(isTask && hasFutureDate) &&
+      !(opensWithTask && dates.some(date => !isPastDate(date.value, today)))
+    );
   }
   if (hasWarrantyWord) {
     // "call Bosch about the warranty on Friday"

@@ -7,6 +7,9 @@ const MIN_CALENDAR_YEAR = 1900;
 
 /** "and a half", "i po". */
 function parseAddedHalf(cursor: TokenCursor): number | undefined {
+  if (cursor.accept('addedHalf')) {
+    return 0.5;
+  }
   if (!cursor.accept('and')) {
     return undefined;
   }

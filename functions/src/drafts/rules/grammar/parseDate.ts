@@ -19,7 +19,9 @@ function parseOffset(cursor: TokenCursor): DateExpression | undefined {
   const hasPastPrefix = cursor.accept('agoPrefix');
   const hasFuturePrefix = cursor.accept('within');
   const duration = parseDuration(cursor);
-  if (!duration || !isCalendarUnit(duration.unit)) {
+  // "in 10m" is minutes, which `parseCountdown` reads.
+  const isMinutes = hasFuturePrefix && cursor.previous?.folded === 'm';
+  if (!duration || !isCalendarUnit(duration.unit) || isMinutes) {
     return undefined;
   }
   const { amount, unit } = duration;
@@ -36,6 +38,10 @@ function parseOffset(cursor: TokenCursor): DateExpression | undefined {
 
 /** One day, possibly named several ways at once: "sutra, u petak 7. jula". The most exact wins. */
 function parseDay(cursor: TokenCursor): DateExpression | undefined {
+  // In "na 3 dana u petak", "dana" is the unit and not the preposition.
+  if (cursor.isAt('on') && cursor.current?.unit && cursor.previous?.number) {
+    return undefined;
+  }
   cursor.accept('until');
   cursor.accept('on', 'until', 'for', 'from');
   cursor.accept('article');
@@ -49,6 +55,30 @@ function parseDay(cursor: TokenCursor): DateExpression | undefined {
     cursor.read('weekday');
   }
   return date ?? namedDay ?? weekday;
+}
+
+/** "3 days before Feb 20", "dan posle 8. marta". */
+function parseOffsetFromDay(cursor: TokenCursor): DateExpression | undefined {
+  const duration = parseDuration(cursor);
+  const sign = cursor.isAt('before') ? -1 : 1;
+  const origin = duration && cursor.accept('before', 'after') ? parseDay(cursor) : undefined;
+  return origin && duration && isCalendarUnit(duration.unit)
+    ? { kind: 'offset', amount: sign * duration.amount, unit: duration.unit, origin }
+    : undefined;
+}
+
+/** The 2 of "in two weeks". */
+function parseWeekCount(cursor: TokenCursor): number | undefined {
+  const duration = cursor.accept('within') ? parseDuration(cursor) : undefined;
+  return duration?.unit === 'weeks' ? duration.amount : undefined;
+}
+
+/** "Friday in two weeks", "za dve nedelje u petak". */
+function parseWeekdayInWeeks(cursor: TokenCursor): DateExpression | undefined {
+  const leadingWeekCount = cursor.attempt(parseWeekCount);
+  const date = parseWeekday(cursor);
+  const weekOffset = date && (leadingWeekCount ?? parseWeekCount(cursor));
+  return weekOffset && date?.kind === 'weekday' ? { ...date, weekOffset } : undefined;
 }
 
 /** "in a few days", "pre par meseci". */
@@ -76,5 +106,12 @@ function parseVaguePeriod(cursor: TokenCursor): DateExpression | undefined {
 
 /** Any date phrase, with its preposition. */
 export function parseDate(cursor: TokenCursor): DateExpression | undefined {
-  return cursor.attempt(parseOffset, parseDay, parseVagueOffset, parseVaguePeriod);
+  return cursor.attempt(
+    parseWeekdayInWeeks,
+    parseOffsetFromDay,
+    parseOffset,
+    parseDay,
+    parseVagueOffset,
+    parseVaguePeriod,
+  );
 }

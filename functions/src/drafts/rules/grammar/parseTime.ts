@@ -1,4 +1,4 @@
-import { isCapitalized, isFollowedBy, isNumeric } from '../tokens/token';
+import { hasTag, isCapitalized, isFollowedBy, isNumeric } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 import { getLexicon } from '../vocabulary/Lexicon';
 import type { DayPart } from '../vocabulary/vocabulary';
@@ -63,6 +63,9 @@ function parseSpokenTime(cursor: TokenCursor): TimeExpression | undefined {
 
 /** The minutes of "seven thirty", "10 i 30", "osam i po" and "17h30". */
 function parseTrailingMinute(cursor: TokenCursor): number | undefined {
+  if (cursor.accept('addedHalf')) {
+    return 30;
+  }
   const isSpoken = !isNumeric(cursor.previous);
   const isAttached = cursor.accept('clockUnit') && cursor.previous?.separator === '';
   if (!cursor.accept('and') && !isSpoken && !isAttached) {
@@ -89,8 +92,11 @@ function parseDigitalTime(cursor: TokenCursor): TimeExpression | undefined {
     const minute = startsRange ? 0 : (cursor.attempt(parseTrailingMinute) ?? 0);
     return { hour, minute, dayPart, is24Hour: isZeroPadded };
   }
+  const { language, tokens } = cursor.text;
+  // "danas u 5:30" and "večera u 7:30" may be after noon.
+  const hasContext = tokens.some(token => token.dayOffset === 0 || hasTag(token, 'eveningEvent'));
   const is24Hour =
-    isZeroPadded || (cursor.text.language === 'sr' && hour >= MIN_SERBIAN_MORNING_HOUR);
+    isZeroPadded || (language === 'sr' && hour >= MIN_SERBIAN_MORNING_HOUR && !hasContext);
   return { hour, minute: Number(minuteDigits), dayPart, is24Hour, isExplicit: delimiter === ':' };
 }
 

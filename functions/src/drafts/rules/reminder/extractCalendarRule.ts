@@ -3,6 +3,7 @@ import type { CalendarRule } from '../../../../../src/domain/items/calendarRule'
 import { type DateExpression, resolveDate } from '../dateExpression';
 import { convertToDays, type Duration } from '../duration';
 import type { Frequency } from '../grammar/frequencies';
+import { parseOrdinal } from '../grammar/numbers';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases } from '../tokens/phrases';
 import { getClauseBefore } from '../tokens/segments';
@@ -40,14 +41,32 @@ function resolveAnchor(anchor: DateExpression, today: CalendarDate): CalendarDat
   return resolveDate({ ...anchor, day }, today, isInCurrentMonth ? 'future' : 'past');
 }
 
+/** True for "the 1st and 15th" and "weekly Mon Wed Fri", which have no single interval. */
+export function hasSeveralDays(text: TokenizedText, { anchor }: Frequency): boolean {
+  const dates = [anchor, ...findPhrases(text, parseDate).map(date => date.value)];
+  const weekdays = dates.flatMap(date => (date?.kind === 'weekday' ? [date.weekday] : []));
+  const days = dates.flatMap(date => (date?.kind === 'dayOfMonth' ? [date.day] : []));
+  const listedDays = findPhrases(text, parseOrdinal)
+    .filter(({ startIndex, endIndex }) =>
+      [startIndex - 1, endIndex].some(index => hasTag(text.tokens[index], 'and')),
+    )
+    .map(ordinal => ordinal.value);
+  return new Set(weekdays).size > 1 || new Set([...days, ...listedDays]).size > 1;
+}
+
 /** Returns the fixed dates of a repetition that names a day: "every Tuesday", "svakog 1. u mesecu". */
 export function extractCalendarRule(
   text: TokenizedText,
   { period, anchor }: Frequency,
   today: CalendarDate,
 ): CalendarRule | undefined {
-  const statedStartDate = resolveDate(extractStartDate(text), today, 'future');
-  const startDate = anchor ? resolveAnchor(anchor, statedStartDate ?? today) : statedStartDate;
   const interval = period && getRuleInterval(period);
-  return interval && startDate ? { ...interval, startDate } : undefined;
+  // A start date that no rule can hold stays in the name, where the user sees it.
+  if (!interval) {
+    return undefined;
+  }
+  const statedDate = extractStartDate(text);
+  const statedStartDate = statedDate && resolveAnchor(statedDate, today);
+  const startDate = anchor ? resolveAnchor(anchor, statedStartDate ?? today) : statedStartDate;
+  return startDate ? { ...interval, startDate } : undefined;
 }

@@ -9,6 +9,11 @@ describe('the due date', () => {
     ["Dad's 60th on June 12", '2027-06-12'],
     ['submit report by end of month', '2027-03-31'],
     ['30 min run tommorrow', '2027-03-11'],
+    ['call bank 3 days before apr 20', '2027-04-17'],
+    ['za dve nedelje u petak frizer', '2027-03-26'],
+    ['call the plumber not today but tomorrow', '2027-03-11'],
+    ['idem na more na 10 dana 5. jula', '2027-07-05'],
+    ['return the shoes I bought yesterday by mar 30', '2027-03-30'],
     ['u nedelju ručak kod babe', '2027-03-14'],
     ['za nedelju dana kontrola', '2027-03-17'],
     ['kupiti knjige za 5. razred sutra', '2027-03-11'],
@@ -25,6 +30,7 @@ describe('the due date', () => {
   it.each([
     'dentist on 3/4',
     'dentist yesterday',
+    'zvati banku tokom nedelje',
     'dentist next week at 5pm',
     'buy 1/2 inch pipe',
     '30 minute workout',
@@ -40,6 +46,8 @@ describe('the due date', () => {
 describe('the due time', () => {
   it.each([
     ['Check the oven in 15 minutes', '2027-03-10', '14:45'],
+    ['laundry in 45m', '2027-03-10', '15:15'],
+    ['frizer danas u 5:30', '2027-03-10', '17:30'],
     ['oven off in 1h30', '2027-03-10', '16:00'],
     ['call mum at quarter to six', '2027-03-10', '17:45'],
     ['dinner tonight at 8', '2027-03-10', '20:00'],

@@ -60,7 +60,9 @@ function parseLeadTime(cursor: TokenCursor): Duration | undefined {
 
 /** Of several dates, one that is past, vague or follows "for" usually describes the task. */
 function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpression | undefined {
-  const dates = findSchedulePhrases(text, parseDate);
+  const dates = findSchedulePhrases(text, parseDate).filter(
+    date => !hasTag(text.tokens[date.startIndex - 1], 'negation'),
+  );
   const upcoming = dates.filter(
     ({ value }) => value.kind !== 'undetermined' && !isPastDate(value, today),
   );

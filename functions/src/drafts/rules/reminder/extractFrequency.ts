@@ -34,16 +34,22 @@ function isDescriptive(text: TokenizedText, word: Phrase<Frequency>, today: Cale
   return date !== undefined && !isAnchor && !isPastDate(date, today);
 }
 
-/** True for "na more 15. jula na 10 dana", where the duration directly follows the event's date. */
+function isAdjacent(first: Phrase<unknown>, second: Phrase<unknown>): boolean {
+  return first.endIndex === second.startIndex && !first.tokens.at(-1)?.endsClause;
+}
+
+/** True for "na more 15. jula na 10 dana", where the duration is next to the event's date. */
 function isEventLength(
   text: TokenizedText,
   interval: Phrase<Frequency>,
   today: CalendarDate,
 ): boolean {
+  // "Na 2 nedelje u petak" can be a calendar rule; an interval in days cannot.
+  const isInDays = interval.value.period?.unit === 'days';
   return findPhrases(text, parseDate).some(
     date =>
-      date.endIndex === interval.startIndex &&
-      !date.tokens.at(-1)?.endsClause &&
+      (isAdjacent(date, interval) ||
+        (isInDays && isAdjacent(interval, date) && date.tokens.at(-1)?.endsClause)) &&
       !containsTag(date.tokens, 'start') &&
       !isPastDate(date.value, today),
   );

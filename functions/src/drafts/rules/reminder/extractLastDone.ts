@@ -3,7 +3,7 @@ import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate'
 import { type DateExpression, isFutureDate, isPastDate } from '../dateExpression';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
-import { getSegmentAfter, getSegmentBefore } from '../tokens/segments';
+import { getClauseAfter, getSegmentAfter, getSegmentBefore } from '../tokens/segments';
 import {
   consumeTokens,
   containsTag,
@@ -38,9 +38,17 @@ function hasExplicitMarker(text: TokenizedText, date: DatePhrase): boolean {
   });
 }
 
+/** True for "15. aprila svake godine", whatever precedes it: "vozila" and "Jovan" resemble verbs. */
+function isAnniversary({ tokens }: TokenizedText, { value, endIndex }: DatePhrase): boolean {
+  const isYearly = getClauseAfter(tokens, endIndex - 1).some(
+    token => token.isConsumed && (token.unit ?? token.frequency)?.unit === 'years',
+  );
+  return isYearly && value.kind === 'dayOfYear' && value.year === undefined;
+}
+
 function isCompletionDate(text: TokenizedText, date: DatePhrase, today: CalendarDate): boolean {
   const words = [...getIntroduction(text, date), ...date.tokens];
-  if (containsTag(words, 'start')) {
+  if (containsTag(words, 'start') || isAnniversary(text, date)) {
     return false;
   }
   const [nextToken] = getSegmentAfter(text.tokens, date.endIndex - 1);

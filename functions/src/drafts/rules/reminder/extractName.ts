@@ -24,7 +24,10 @@ function isAcronym({ text }: Token): boolean {
 
 function buildName(tokens: Token[]): string | undefined {
   const words = listSegments(tokens).filter(hasContent).flatMap(trimSegmentEnd);
-  return formatName(dropWhile(words, token => hasTag(token, 'filler', 'opener', 'article')));
+  const nameWords = dropWhile(words, token => hasTag(token, 'filler', 'opener', 'article'));
+  const previousWord = words.at(-nameWords.length - 1);
+  // Without its "da", the Serbian "da platim struju" is not grammatical.
+  return formatName(previousWord?.folded === 'da' ? [previousWord, ...nameWords] : nameWords);
 }
 
 /**

@@ -3,7 +3,7 @@ import type { ExtractedReminder } from '../../DraftExtractor';
 import { resolveDate } from '../dateExpression';
 import { convertToDays } from '../duration';
 import type { TokenizedText } from '../tokens/token';
-import { extractCalendarRule } from './extractCalendarRule';
+import { extractCalendarRule, hasSeveralDays } from './extractCalendarRule';
 import { extractDue } from './extractDue';
 import { extractFrequency } from './extractFrequency';
 import { extractLastDone } from './extractLastDone';
@@ -25,13 +25,14 @@ export function extractReminder(text: TokenizedText, now: DeviceTime): Extracted
     };
   }
 
-  const calendarRule = frequency && extractCalendarRule(text, frequency, now.date);
+  const schedule = frequency && !hasSeveralDays(text, frequency) ? frequency : undefined;
+  const calendarRule = schedule && extractCalendarRule(text, schedule, now.date);
   // A repeating reminder has no time of day; this only keeps it out of the name.
   extractTime(text);
   return {
     type: 'reminder',
     kind: 'repeating',
-    intervalDays: frequency?.period && convertToDays(frequency.period),
+    intervalDays: schedule?.period && convertToDays(schedule.period),
     calendarRule,
     lastDoneAt: resolveDate(lastDone, now.date, 'past'),
     name: extractName(text.tokens),

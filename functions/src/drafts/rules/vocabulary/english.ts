@@ -79,10 +79,10 @@ export const ENGLISH = {
     filler: `and, but, so, then, is, are, was, were, be, been, has, have, had, will, it's, its, i,
       i've, i'll, we, we've, that, which, to, for, of, due, scheduled, booked, confirmed, again,
       also, just, only, now, should, needs, must, do it, roughly, about, around, at least,
-      next one, next time, first thing`,
+      next one, next time, next due, first thing, or so`,
     /** Dropped from the start of a name. */
     opener: `my, our, your, you, this, me, it, these, them, they, there's, i'm, need, gotta, got to,
-      want to, let's, lets, can you, could you, ok, okay, um`,
+      want to, let's, lets, can you, could you, ok, okay, um, uh, yeah`,
     /** Has a common meaning outside schedules, so it needs supporting context. */
     ambiguous: 'sat, sun, wed, am, pm, morning, afternoon, evening, eve, night, d, m, w, y',
     /** Its dot does not end a sentence. */
@@ -90,6 +90,8 @@ export const ENGLISH = {
 
     // Quantities
     half: 'half',
+    /** "And a half" written as one word. */
+    addedHalf: '',
     quarter: 'quarter',
     few: 'few, several, some',
     approximate: 'about, around, approx, roughly, like, exactly, ~',
@@ -113,6 +115,8 @@ export const ENGLISH = {
     agoPrefix: '',
     agoSuffix: 'ago, back',
     before: 'before, earlier, ahead, in advance, prior',
+    negation: 'not',
+    after: 'after',
     this: 'this, this coming',
     next: 'next, nxt, coming, following',
     last: 'last, past, this past, previous',
@@ -154,7 +158,7 @@ export const ENGLISH = {
     lastDone: 'last, last time, last one, most recent, most recently, previous, previously',
     pastTense: `did, done, was, were, had, went, took, gave, got, put, paid, made, fed, sent,
       bought, this morning, just now, since`,
-    start: 'start, starts, starting, beginning, begins, from, next, next one, first one, due',
+    start: 'start, starts, starting, beginning, begins, from, next, next one, next due, first one, due',
 
     // Requests and messages
     command: `remind me, remind us, remind, reminder, remember to, don't forget, dont forget,
@@ -181,7 +185,10 @@ export const ENGLISH = {
       parts, labour, labor, lifetime, comes, came, includes, included, including, incl, lasts, valid,
       good, period, length, long, card, still, carries, gave, says, runs, term`,
     extendedTo: 'extended to',
-    expiry: 'until, till, til, through, thru, expires, expire, expiry, exp, ends, runs out',
+    expiry: `until, till, til, through, thru, up to, valid to, expires, expire, expired, expiring,
+      expiry, expiry date, expiration, expiration date, exp, ends, ended, ending, runs out, ran out`,
+    /** Marks the unexpired part of a warranty, which is not its length. */
+    remaining: 'left, remaining',
     /** Makes an adjacent duration something other than the warranty length. */
     otherTerm: `left, remaining, old, return, returns, finance, financing, contract, trial,
       subscription, interest free, instalments, installments`,

@@ -1,11 +1,13 @@
 import takeRightWhile from 'lodash/takeRightWhile';
 import takeWhile from 'lodash/takeWhile';
+import { parseDuration } from '../grammar/durations';
 import { parseTime } from '../grammar/parseTime';
 import { parsePrice, parseQuantity, parseReference } from '../grammar/receiptDetails';
 import { consumeAll, consumePhrase, findPhrases } from '../tokens/phrases';
 import { consumeAsides } from '../tokens/consumeAsides';
 import {
   consumeTagged,
+  containsTag,
   hasTag,
   isFunctionWord,
   type Token,
@@ -33,6 +35,11 @@ export function consumePurchaseDetails(text: TokenizedText, lengthTokens: Token[
   findPhrases(text, parseTime)
     .filter(time => time.value.isExplicit && tokens[time.startIndex - 1]?.isConsumed)
     .forEach(consumePhrase);
+
+  if (lengthTokens.length === 0 && containsTag(tokens, 'remaining')) {
+    consumeAll(text, parseDuration);
+    consumeTagged(tokens, 'remaining', 'warrantyModifier');
+  }
 
   const warrantyTokens = tokens.filter(token => hasTag(token, 'warranty'));
   [...warrantyTokens, ...lengthTokens].forEach(token => consumeModifiers(tokens, token));

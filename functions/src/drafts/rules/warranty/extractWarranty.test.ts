@@ -31,6 +31,7 @@ describe('the purchase date', () => {
     ['kupio nov frižider 5.1.2027. garancija 5 godina', '2027-01-05'],
     ['kupili smo klimu 5. februara prošle godine', '2026-02-05'],
     ['AirPods bought 03/04/2026 1 year warranty', undefined],
+    ['laptop garancija 2 godine istekla 10.1.2026.', undefined],
     ['bought a kettle last week', undefined],
     ['laptop hp 15.6 garancija 2 godine', undefined],
     ['televizor kupljen u decembru', undefined],
@@ -48,6 +49,8 @@ describe('the length', () => {
     ['TV bought 10 Jan 2026, warranty until 25 June 2027', 531, 'days'],
     ['bojler kupljen 5.5.2026, garancija do 5.5.2029.', 3, 'years'],
     ['slušalice, garancija godinu i po', 18, 'months'],
+    ['mikser garancija godinu ipo', 18, 'months'],
+    ['TV garancija 2 godine plus jos 3 godine', 5, 'years'],
     ['iPhone 15 godinu dana garancije', 1, 'years'],
     ['veš mašina 2+3 godine garancije', 5, 'years'],
     ['dvogodišnja garancija na mikser', 2, 'years'],
@@ -60,6 +63,8 @@ describe('the length', () => {
     'bought a kettle 2 years ago',
     'lifetime warranty on my pan',
     'laptop ima garanciju još 6 meseci',
+    'bojler ima jos 6 meseci garancije',
+    'TV has 6 months warranty left',
     'telefon kupljen juče, ugovor na 24 meseca',
   ])('of "%s" is missing', async text => {
     expect((await parseWithRules(text)).missing).toContain('lengthValue');

@@ -3,6 +3,7 @@ import { addDurations, convertToDays, type Duration, isCalendarUnit } from '../d
 import { parseDuration } from '../grammar/durations';
 import { parseFrequencyWord } from '../grammar/frequencies';
 import { findPhrases, type Phrase } from '../tokens/phrases';
+import { getClauseAfter } from '../tokens/segments';
 import { containsTag, hasTag, type Token, type TokenizedText } from '../tokens/token';
 import type { TokenCursor } from '../tokens/TokenCursor';
 
@@ -45,6 +46,15 @@ function hasOtherRole(tokens: Token[], { startIndex, endIndex }: Phrase<Duration
   const governor = hasTag(previous, 'preposition') ? getLinkedToken(startIndex - 2) : previous;
   const next = getLinkedToken(endIndex - 1) && tokens[endIndex];
   if (hasTag(previous, 'agoPrefix', 'every') || hasTag(next, 'agoSuffix', 'otherTerm')) {
+    return true;
+  }
+  // "još 6 meseci garancije", "6 months of warranty left"; not "plus još 3 godine".
+  const isRemainder =
+    (hasTag(previous, 'remaining') && !hasTag(tokens[startIndex - 2], 'plus')) ||
+    getClauseAfter(tokens, endIndex - 1)
+      .slice(0, 3)
+      .some(token => token.endsClause && hasTag(token, 'remaining'));
+  if (isRemainder) {
     return true;
   }
   const isOffset =
