@@ -37,7 +37,7 @@ describe('formatNotification', () => {
     ['38 days overdue.', 'en', buildReminder({ lastDoneAt: null })],
     ['Due today at 14:30.', 'en', buildOneTimeReminder({ dueAt: NOW })],
     ['The warranty expires in 7 days.', 'en', buildExpiringWarranty('2027-03-17')],
-    ['The warranty expired 1 day ago.', 'en', buildExpiringWarranty('2027-03-09')],
+    ['The warranty expired yesterday.', 'en', buildExpiringWarranty('2027-03-09')],
     ['Kasni 1 dan. Poslednji put urađeno pre 31 dan.', 'sr', buildDueReminder('2027-03-09')],
     ['Garancija ističe za 2 dana.', 'sr', buildExpiringWarranty('2027-03-12')],
   ])('writes "%s" in %s', (expectedBody, language, item) => {

@@ -32,6 +32,9 @@ function formatDueSentence(
   { language, timeZone }: Recipient,
 ): string {
   const { t } = getI18n(language);
+  if (item.type === 'warranty' && daysLeft === -1) {
+    return t('notifications.warranty.expiredYesterday');
+  }
   if (daysLeft < 0) {
     return t(`notifications.${item.type}.overdue`, { count: -daysLeft });
   }
@@ -55,6 +58,9 @@ function formatItemBody(summary: ItemSummary, recipient: Recipient): string {
   }
   const count = countDaysBetween(item.lastDoneAt, dueDate) - daysLeft;
   const { t } = getI18n(recipient.language);
+  if (count === 1) {
+    return `${dueSentence} ${t('notifications.lastDoneYesterday')}`;
+  }
   return count > 0 ? `${dueSentence} ${t('notifications.lastDone', { count })}` : dueSentence;
 }
 

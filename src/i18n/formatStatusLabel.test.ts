@@ -55,6 +55,7 @@ describe('formatStatusLabel', () => {
     [61, 'en', '2 months left'],
     [60, 'en', '60 days left'],
     [0, 'en', 'expires today'],
+    [-1, 'en', 'expired yesterday'],
     [-30, 'en', 'expired 30 days ago'],
     [-31, 'en', 'expired 7 Feb 2027'],
     [437, 'sr', 'još 14 meseci'],

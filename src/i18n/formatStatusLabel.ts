@@ -19,6 +19,9 @@ function formatWarrantyLabel(summary: ItemSummary, language: Language): string {
   if (isLongExpired(summary)) {
     return t('status.expiredOn', { date: formatDate(summary.dueDate, 'shortYear', language) });
   }
+  if (summary.daysLeft === -1) {
+    return t('status.expiredYesterday');
+  }
   if (summary.daysLeft < 0) {
     return t('status.expiredDaysAgo', { count: -summary.daysLeft });
   }

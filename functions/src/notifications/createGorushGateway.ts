@@ -44,11 +44,8 @@ function getPushStatus(error: string | undefined): PushResult['status'] {
   if (error === undefined) {
     return 'sent';
   }
-  if (INVALID_TOKEN_PATTERN.test(error)) {
-    return 'invalidToken';
-  }
   logger.warn('the push gateway reported a failed push', { error });
-  return 'failed';
+  return INVALID_TOKEN_PATTERN.test(error) ? 'invalidToken' : 'failed';
 }
 
 export function createGorushGateway({ url, accessToken }: GorushConfig): PushGateway {

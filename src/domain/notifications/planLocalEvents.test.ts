@@ -1,3 +1,4 @@
+import keyBy from 'lodash/keyBy';
 import fc from 'fast-check';
 import range from 'lodash/range';
 import times from 'lodash/times';
@@ -21,6 +22,7 @@ function planEvents(items, overrides = {}) {
     now: NOW,
     log: {},
     isPushRegistered: false,
+    serverRecords: {},
     settings: buildSettings(),
     timeZone,
   };
@@ -70,9 +72,9 @@ describe('planLocalEvents', () => {
   });
 
   it('plans only the exact time of a one-time reminder while push is registered', () => {
-    const events = planEvents([buildOneTimeReminder(), buildDueReminder(TODAY)], {
-      isPushRegistered: true,
-    });
+    const items = [buildOneTimeReminder(), buildDueReminder(TODAY)];
+
+    const events = planEvents(items, { isPushRegistered: true, serverRecords: keyBy(items, 'id') });
 
     expect(formatEvents(events)).toEqual(['2027-03-15 09:30 exactTime']);
   });

@@ -2,7 +2,9 @@ import sortBy from 'lodash/sortBy';
 import { addDays, countDaysBetween } from '../dates/calendarDate';
 import { getDueTimestamp } from '../items/dueDate';
 import { getStatus, getStatusColor, getUrgentDays, type ItemSummary } from '../items/status';
+import type { RecordsById } from '../records/syncedRecord';
 import type { Settings } from '../settings/settings';
+import { createCycle, getCycleStatus } from './cycle';
 import { getMorning, getNextMorning, type Morning } from './morning';
 import { hasEventFired, type MorningLog } from './morningLog';
 import { createItemEvent, getMorningEvents, type NotificationEvent } from './notificationEvent';
@@ -15,8 +17,9 @@ const MAX_TRIGGER_COUNT = 50;
 export interface PlanContext extends NotificationContext {
   now: number;
   log: MorningLog;
-  /** When true, the server sends the morning events. */
+  /** When true, the server sends the morning events of the cycles in `serverRecords`. */
   isPushRegistered: boolean;
+  serverRecords: RecordsById;
 }
 
 /** Returns `summary` as it will be `dayCount` days later. */
@@ -80,6 +83,19 @@ function planMorningEvents(summaries: ItemSummary[], context: PlanContext): Noti
   return [...eventsById.values()];
 }
 
+/** Plans the stages that the server cannot push, because their cycle exists only in a PendingOp. */
+function planUnsyncedEvents(summaries: ItemSummary[], context: PlanContext): NotificationEvent[] {
+  const { serverRecords, settings, timeZone } = context;
+  const unsyncedSummaries = summaries.filter(
+    summary =>
+      getCycleStatus(createCycle(summary), serverRecords[summary.item.id], timeZone) !== 'current',
+  );
+  return planMorningEvents(unsyncedSummaries, {
+    ...context,
+    settings: { ...settings, notifyOverdueSummary: false },
+  });
+}
+
 function planExactTimeEvents(
   summaries: ItemSummary[],
   { now, settings, timeZone }: PlanContext,
@@ -114,7 +130,9 @@ export function planLocalEvents(
   );
   const events = [
     ...planExactTimeEvents(activeSummaries, context),
-    ...(context.isPushRegistered ? [] : planMorningEvents(activeSummaries, context)),
+    ...(context.isPushRegistered
+      ? planUnsyncedEvents(activeSummaries, context)
+      : planMorningEvents(activeSummaries, context)),
   ];
   return sortBy(events, ['fireAt', isDeferrable]).slice(0, MAX_TRIGGER_COUNT);
 }

@@ -14,6 +14,7 @@ export const status = {
   daysLeft_one: '{{count}} day left',
   daysLeft_other: '{{count}} days left',
   expiresToday: 'expires today',
+  expiredYesterday: 'expired yesterday',
   expiredDaysAgo_one: 'expired {{count}} day ago',
   expiredDaysAgo_other: 'expired {{count}} days ago',
   expiredOn: 'expired {{date}}',

@@ -18,6 +18,7 @@ export const status = {
   daysLeft_few: 'još {{count}} dana',
   daysLeft_other: 'još {{count}} dana',
   expiresToday: 'ističe danas',
+  expiredYesterday: 'istekla juče',
   expiredDaysAgo_one: 'istekla pre {{count}} dan',
   expiredDaysAgo_few: 'istekla pre {{count}} dana',
   expiredDaysAgo_other: 'istekla pre {{count}} dana',

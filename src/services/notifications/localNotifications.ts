@@ -53,8 +53,9 @@ async function scheduleTrigger({
 async function getTriggers(): Promise<NotificationTrigger[]> {
   const entries = await notifee.getTriggerNotifications();
   const triggers = entries.flatMap(entry => parseTrigger(entry) ?? []);
-  // A force stop removes Android's alarms, but Notifee still lists them from its own database.
-  if (Platform.OS === 'android' && !areAlarmsRestored) {
+  // A listed trigger can be wrong after a launch: a force stop removes Android's alarms, and an iOS
+  // trigger keeps its wall-clock time when the time zone changes.
+  if (!areAlarmsRestored) {
     await Promise.all(triggers.filter(({ fireAt }) => fireAt > Date.now()).map(scheduleTrigger));
     areAlarmsRestored = true;
   }

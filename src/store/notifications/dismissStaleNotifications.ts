@@ -1,4 +1,5 @@
-import max from 'lodash/max';
+import difference from 'lodash/difference';
+import { getLatestNotifications } from '../../domain/notifications/getLatestNotifications';
 import type { AppThunk } from '../types';
 import { selectHasCycleEnded } from './notificationSelectors';
 
@@ -8,18 +9,21 @@ interface DismissOptions {
   isOverdueSummaryStale: boolean;
 }
 
-/** Dismisses the notifications of ended cycles, and each overdue summary but the latest. */
+/** Dismisses the notifications of ended cycles, and those that a later one has superseded. */
 export function dismissStaleNotifications({
   plannedIds,
   isOverdueSummaryStale,
 }: DismissOptions): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { localNotifications }) => {
     const notifications = await localNotifications.getDisplayedNotifications();
-    const latestSummaryId = max(notifications.filter(({ cycle }) => !cycle).map(({ id }) => id));
-    const staleNotifications = notifications.filter(({ id, cycle }) =>
+    const currentNotifications = notifications.filter(({ id, cycle }) =>
       cycle
-        ? plannedIds.includes(id) || selectHasCycleEnded(getState(), cycle)
-        : isOverdueSummaryStale || id !== latestSummaryId,
+        ? !plannedIds.includes(id) && !selectHasCycleEnded(getState(), cycle)
+        : !isOverdueSummaryStale,
+    );
+    const staleNotifications = difference(
+      notifications,
+      getLatestNotifications(currentNotifications),
     );
     await Promise.all(
       staleNotifications.map(({ id }) => localNotifications.dismissNotification(id)),

@@ -10,7 +10,7 @@ import {
 } from '../../../tests/support/testPhones';
 import { MINUTE_MS } from '../../domain/dates/durations';
 import { markDone } from '../history/completionThunks';
-import { deleteItem } from '../items/itemThunks';
+import { deleteItem, snoozeReminder } from '../items/itemThunks';
 import { handleNotificationAction } from './handleNotificationAction';
 
 const IOS_BACKGROUND_LIMIT_MS = 15_000;
@@ -32,6 +32,16 @@ function pressAction(phone, action, notification = buildNotification(reminder)) 
 }
 
 describe('the Done button with the app closed', () => {
+  it('completes a cycle that another phone has snoozed', async () => {
+    const { phone, otherPhone } = await createPhones();
+    await otherPhone.store.dispatch(snoozeReminder(reminder.id, '2027-03-13'));
+    await flushMicrotasks();
+
+    await pressAction(phone, 'done');
+
+    expect(getLiveRecords(phone, 'completion')).toHaveLength(1);
+  });
+
   it('sends the Completion to the server before the handler ends', async () => {
     const { phone } = await createPhones();
 

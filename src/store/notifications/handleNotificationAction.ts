@@ -1,6 +1,8 @@
 import pTimeout from 'p-timeout';
 import { addDays } from '../../domain/dates/calendarDate';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
+import { getScheduledDate } from '../../domain/items/dueDate';
+import { isCompleted } from '../../domain/items/item';
 import type {
   AppNotification,
   NotificationAction,
@@ -8,6 +10,7 @@ import type {
 import type { Cycle } from '../../domain/notifications/cycle';
 import { getI18n } from '../../i18n/getI18n';
 import { markDone } from '../history/completionThunks';
+import { selectItemById } from '../items/itemSelectors';
 import { snoozeReminder } from '../items/itemThunks';
 import { selectUserId } from '../session/sessionSlice';
 import { restoreSession } from '../session/sessionThunks';
@@ -28,7 +31,13 @@ function applyAction(action: NotificationAction, cycle: Cycle): AppThunk<Promise
     if (status === 'unknown') {
       throw new Error(`the cached reminder ${cycle.itemId} is older than its notification`);
     }
-    if (status === 'ended') {
+    const item = selectItemById(getState(), cycle.itemId);
+    // A snooze only postpones the announced occurrence, so Done still applies to it.
+    const isOccurrenceOpen =
+      item?.type === 'reminder' &&
+      !isCompleted(item) &&
+      getScheduledDate(item, deviceTimeZone) === cycle.dueDate;
+    if (status === 'ended' && !(action === 'done' && isOccurrenceOpen)) {
       return;
     }
     const tomorrow = addDays(deviceTimeZone.getDate(device.getNow()), 1);
@@ -63,5 +72,7 @@ export function handleNotificationAction(
     // The process can stop before the listeners' debounce has elapsed.
     await Promise.all([dispatch(reconcileNotifications()), dispatch(updateWidget())]);
     await pTimeout(dispatch(flushPendingOps()), { milliseconds: FLUSH_TIMEOUT_MS, message: false });
+    // Once the op is sent, the server pushes the new cycle and its triggers must go.
+    await dispatch(reconcileNotifications());
   };
 }

@@ -1,12 +1,14 @@
 import isEqual from 'lodash/isEqual';
 import noop from 'lodash/noop';
+import pickBy from 'lodash/pickBy';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
-import { updateMorningLog } from '../../domain/notifications/morningLog';
+import { hasEventFired, updateMorningLog } from '../../domain/notifications/morningLog';
 import { planLocalEvents } from '../../domain/notifications/planLocalEvents';
 import { formatNotification } from '../../i18n/formatNotification';
 import { createSerialQueue } from '../../sync/createSerialQueue';
 import { clockTicked } from '../clock/clockSlice';
 import { selectSummariesByUrgency } from '../list/listSelectors';
+import { selectServerRecords } from '../records/recordsSlice';
 import { selectSession } from '../session/sessionSlice';
 import { selectLanguage, selectSettings } from '../settings/settingsSelectors';
 import type { AppThunk } from '../types';
@@ -38,10 +40,18 @@ function reconcileAccount(userId: string): AppThunk<Promise<void>> {
     const language = selectLanguage(state);
     const timeZone = deviceTimeZone;
     const summaries = selectSummariesByUrgency(state);
+    const serverRecords = selectServerRecords(state);
     // Without the permission nothing is planned, so that no stage is logged as fired unseen.
     const events =
       permissions.status === 'granted'
-        ? planLocalEvents(summaries, { now, log, isPushRegistered, settings, timeZone })
+        ? planLocalEvents(summaries, {
+            now,
+            log,
+            isPushRegistered,
+            serverRecords,
+            settings,
+            timeZone,
+          })
         : [];
     const triggers = events.map(event => ({
       notification: formatNotification(event, { userId, language, timeZone }),
@@ -82,11 +92,31 @@ export function reconcileNotifications(): AppThunk<Promise<void>> {
     });
 }
 
+/** Logs the pushed event `eventId` as fired. Resolves to false when it had already fired. */
+export function claimPushedEvent(eventId: string): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, { device, storage }) =>
+    reconcileQueue.run(async () => {
+      const log = await loadMorningLog(storage);
+      const now = device.getNow();
+      if (hasEventFired(log, eventId, now)) {
+        return false;
+      }
+      // On a full disk the push is still displayed.
+      await saveMorningLog(storage, { ...log, [eventId]: now }).catch(noop);
+      return true;
+    });
+}
+
 /** Removes the triggers, displayed notifications and stored state of the session that has ended. */
-export function clearNotifications(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, { localNotifications, storage }) =>
+export function clearNotifications(clearLocalData: boolean): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { device, localNotifications, storage }) =>
     reconcileQueue.run(async () => {
       await localNotifications.cancelAllNotifications();
+      const firedLog = pickBy(await loadMorningLog(storage), fireAt => fireAt <= device.getNow());
       await clearNotificationStorage(storage);
+      // An expired session keeps its fired entries, so that no stage repeats after the next sign-in.
+      if (!clearLocalData) {
+        await saveMorningLog(storage, firedLog);
+      }
     });
 }

@@ -1,18 +1,22 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
+import { getLatestNotifications } from '../../domain/notifications/getLatestNotifications';
 import type { NotificationTrigger } from '../../types/notifications';
 import type { AppThunk } from '../types';
 import { selectHasCycleEnded } from './notificationSelectors';
 
-function removeTrigger(
-  { notification, fireAt }: NotificationTrigger,
-  now: number,
-): AppThunk<Promise<void>> {
+function removeTriggers(triggers: NotificationTrigger[], now: number): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { localNotifications }) => {
-    await localNotifications.cancelTrigger(notification.id);
+    await Promise.all(
+      triggers.map(({ notification }) => localNotifications.cancelTrigger(notification.id)),
+    );
     // The system has delayed or lost a trigger that is still listed after its time.
-    if (fireAt <= now && !selectHasCycleEnded(getState(), notification.cycle)) {
+    const missedNotifications = triggers
+      .filter(({ fireAt }) => fireAt <= now)
+      .map(({ notification }) => notification)
+      .filter(({ cycle }) => !selectHasCycleEnded(getState(), cycle));
+    for (const notification of getLatestNotifications(missedNotifications)) {
       await localNotifications.displayNotification(notification);
     }
   };
@@ -29,7 +33,7 @@ export function replaceTriggers(
   return async (dispatch, _getState, { localNotifications }) => {
     const currentTriggers = await localNotifications.getTriggers();
     const obsoleteTriggers = differenceBy(currentTriggers, plannedTriggers, 'notification.id');
-    await Promise.all(obsoleteTriggers.map(trigger => dispatch(removeTrigger(trigger, now))));
+    await dispatch(removeTriggers(obsoleteTriggers, now));
 
     const currentTriggersById = keyBy(currentTriggers, 'notification.id');
     const changedTriggers = plannedTriggers.filter(

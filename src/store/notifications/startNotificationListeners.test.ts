@@ -1,10 +1,11 @@
 import { createFakeLocalNotifications } from '../../../dev/fakes/localNotifications';
 import { createFakePush } from '../../../dev/fakes/push';
 import { buildOneTimeReminder, buildReminder } from '../../../tests/support/builders';
-import { createTestStore } from '../../../tests/support/createTestStore';
+import { createTestStore, startSyncedSession } from '../../../tests/support/createTestStore';
 import { buildNotification } from '../../../tests/support/notificationFixtures';
-import { getSchedule } from '../../../tests/support/notificationPhone';
+import { advanceClock, getSchedule } from '../../../tests/support/notificationPhone';
 import { relaunchOffline } from '../../../tests/support/testPhones';
+import { markDone } from '../history/completionThunks';
 import { createReminder } from '../items/itemThunks';
 import { endSession } from '../session/sessionThunks';
 import { unregisterPush } from './unregisterPush';
@@ -124,5 +125,48 @@ describe('a phone that is registered for push', () => {
     await jest.runAllTimersAsync();
 
     expect(await result).toBe(false);
+  });
+});
+
+describe('a phone on push', () => {
+  it.each([
+    [STAGE_COUNT, false],
+    [0, true],
+  ])(
+    'schedules %i triggers for a new reminder when isOnline is %s',
+    async (triggerCount, isOnline) => {
+      const phone = await createIdlePhone({ isPushAvailable: true });
+      phone.setOnline(isOnline);
+
+      await phone.store.dispatch(createReminder(buildReminder()));
+      await jest.runAllTimersAsync();
+
+      expect(await getSchedule(phone)).toHaveLength(triggerCount);
+    },
+  );
+});
+
+describe('a new phone of an existing account', () => {
+  it('requests the permission after the first Done', async () => {
+    const reminder = buildReminder();
+    const phone = await createIdlePhone({ items: [reminder], status: 'undetermined' });
+
+    await phone.store.dispatch(markDone(reminder.id));
+    await jest.runAllTimersAsync();
+
+    expect(phone.localNotifications.permissions.status).toBe('granted');
+  });
+});
+
+describe('a sign-in after an expired session', () => {
+  it('repeats no stage that has fired', async () => {
+    const phone = await createIdlePhone({ items: [buildReminder()] });
+    await advanceClock(phone, '2027-04-11 09:00');
+    await phone.store.dispatch(endSession({ clearLocalData: false }));
+    await jest.runAllTimersAsync();
+
+    await startSyncedSession(phone.store);
+
+    expect(await getSchedule(phone)).toEqual([]);
   });
 });

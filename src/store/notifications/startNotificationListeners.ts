@@ -32,7 +32,7 @@ export function startNotificationListeners(startListening: AppStartListening): v
   startListening({
     actionCreator: opsQueued,
     effect: async ({ payload: ops }, { dispatch }) => {
-      if (ops.some(({ entity }) => entity === 'reminder' || entity === 'warranty')) {
+      if (ops.some(({ entity }) => entity !== 'settings' && entity !== 'user')) {
         await dispatch(requestNotificationPermission());
       }
     },
@@ -50,8 +50,8 @@ export function startNotificationListeners(startListening: AppStartListening): v
 
   startListening({
     actionCreator: sessionEnded,
-    effect: async (_action, { dispatch }) => {
-      await Promise.all([dispatch(clearNotifications()), dispatch(unregisterPush())]);
+    effect: async ({ payload: { clearLocalData } }, { dispatch }) => {
+      await Promise.all([dispatch(clearNotifications(clearLocalData)), dispatch(unregisterPush())]);
     },
   });
 }

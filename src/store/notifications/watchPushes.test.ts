@@ -30,6 +30,14 @@ async function deliverPush({ services }, notification = buildNotification(remind
 }
 
 describe('a data-only push', () => {
+  it('is not displayed again when the gateway repeats it', async () => {
+    const phone = await createClosedPhone();
+    const [{ id }] = await deliverPush(phone);
+    await phone.services.localNotifications.dismissNotification(id);
+
+    expect(await deliverPush(phone)).toEqual([]);
+  });
+
   it('is displayed with the app closed', async () => {
     expect(await deliverPush(await createClosedPhone())).toEqual([buildNotification(reminder)]);
   });

@@ -9,6 +9,7 @@ import type { AppThunk } from '../types';
 import { fetchReminder } from './fetchReminder';
 import { selectCycleStatus, selectHasCycleEnded } from './notificationSelectors';
 import { hasPushRegistration } from './notificationStorage';
+import { claimPushedEvent } from './reconcileNotifications';
 
 /** Displays a data-only push, unless it is for another account or for a cycle that has ended. */
 function displayPush(notification: AppNotification): AppThunk<Promise<void>> {
@@ -20,7 +21,9 @@ function displayPush(notification: AppNotification): AppThunk<Promise<void>> {
     if (!isExpected || selectHasCycleEnded(getState(), cycle)) {
       return;
     }
-    await localNotifications.displayNotification(notification);
+    if (await dispatch(claimPushedEvent(notification.id))) {
+      await localNotifications.displayNotification(notification);
+    }
     // The buttons need the announced cycle in the cache, and the phone may be offline by then.
     const hasActions = ACTIONS_BY_CATEGORY[category].length > 0;
     if (hasActions && cycle && selectCycleStatus(getState(), cycle) === 'unknown') {
