@@ -19,7 +19,6 @@ const REACT_NATIVE_PACKAGES = [
   'react-error-boundary',
   'standard-navigation',
   'immer',
-  'uuid',
 ];
 
 function getTransformIgnorePatterns(transformedPackages) {

@@ -35,7 +35,7 @@ export function addDurations(first: Duration, second: Duration): Duration | unde
     : undefined;
 }
 
-export function convertToMinutes({ amount, unit }: Duration): number {
+function convertToMinutes({ amount, unit }: Duration): number {
   if (unit === 'minutes') {
     return amount;
   }

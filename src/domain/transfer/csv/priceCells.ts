@@ -30,7 +30,7 @@ interface PriceReading {
 const NO_PRICE: PriceReading = { price: null, hasDefaultCurrency: false };
 
 /** Returns the ISO 4217 code for a code, a symbol or a name such as "din.". */
-export function parseCurrency(text: string): string | undefined {
+function parseCurrency(text: string): string | undefined {
   const name = foldText(text);
   const namedCode = CURRENCY_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
   return namedCode ?? (/^[a-z]{3}$/.test(name) ? name.toUpperCase() : undefined);

@@ -112,7 +112,7 @@ function createToken(term: Term, index: number, terms: Term[]): Token {
   };
 }
 
-export function tokenize(text: string, interfaceLanguage: Language): TokenizedText {
+export function tokenizeText(text: string, interfaceLanguage: Language): TokenizedText {
   const words = splitWords(text);
   const language = detectLanguage(words.flatMap(splitCompound), interfaceLanguage);
   const parts = words.flatMap(word => splitKnownCompound(word, language));
