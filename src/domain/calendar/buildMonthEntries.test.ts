@@ -73,6 +73,12 @@ describe('buildMonthEntries', () => {
     ],
     ['every second week', buildRuleReminder(2, 'weeks', '2027-03-12'), '2027-04-01', [9, 23]],
     ['no missed occurrence', buildRuleReminder(1, 'weeks', MARCH), MARCH, [1, 15, 22, 29]],
+    [
+      'an occurrence today after a missed one',
+      buildRuleReminder(1, 'weeks', '2027-03-03'),
+      MARCH,
+      [3, 10, 17, 24, 31],
+    ],
     ['the fixed dates after a snooze', snoozeUntil(everyFriday, '2027-03-20'), MARCH, [20, 26]],
     ['a cycle snoozed to an earlier day once', snoozeUntil(every31st, '2027-03-11'), MARCH, [11]],
     ['the 31st clamped in a short month', every31st, '2028-02-01', [29]],

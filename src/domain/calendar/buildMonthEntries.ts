@@ -29,8 +29,14 @@ function getSteppedIndices(firstIndex: number, stepDays: number, month: Month): 
   return range(firstIndex + skippedStepCount * stepDays, month.dayCount, stepDays);
 }
 
-function getRuleIndices(rule: CalendarRule, afterDate: CalendarDate, month: Month): number[] {
-  const minDate = afterDate < month.startDate ? month.startDate : addDays(afterDate, 1);
+function getRuleIndices(
+  rule: CalendarRule,
+  afterDate: CalendarDate,
+  month: Month,
+  today: CalendarDate,
+): number[] {
+  const firstDate = getLaterDate(month.startDate, today);
+  const minDate = afterDate < firstDate ? firstDate : addDays(afterDate, 1);
   const firstIndex = countDaysBetween(month.startDate, getFirstOccurrenceFrom(rule, minDate));
   // Only a weekly rule can occur twice in one month.
   const stepDays = rule.unit === 'weeks' ? rule.interval * DAYS_PER_WEEK : month.dayCount;
@@ -43,13 +49,18 @@ function getRepeatIndices(summary: ItemSummary, month: Month, context: StatusCon
   if (item.type === 'warranty' || item.kind === 'oneTime') {
     return [];
   }
-  const doneDate = getLaterDate(dueDate, context.today);
   if (item.calendarRule === null) {
+    const doneDate = getLaterDate(dueDate, context.today);
     const firstIndex = countDaysBetween(month.startDate, doneDate) + item.intervalDays;
     return getSteppedIndices(firstIndex, item.intervalDays, month);
   }
   const scheduledDate = item.snooze ? getScheduledDate(item, context.timeZone) : dueDate;
-  return getRuleIndices(item.calendarRule, getLaterDate(doneDate, scheduledDate), month);
+  return getRuleIndices(
+    item.calendarRule,
+    getLaterDate(dueDate, scheduledDate),
+    month,
+    context.today,
+  );
 }
 
 /**

@@ -37,6 +37,14 @@ describe('previewDueDate', () => {
       { intervalDays: '7' },
       '2027-03-17',
     ],
+    [
+      'drops the snooze of a one-time reminder whose time changes',
+      buildOneTimeReminder({
+        snooze: { ...snooze, scheduledDate: '2027-03-15', lastDoneAt: null },
+      }),
+      { dueTime: '18:00' },
+      '2027-03-15',
+    ],
     ['returns null for a completed reminder', buildOneTimeReminder({ completedAt: NOW }), {}, null],
   ])('%s', (_description, saved, changes, expected) => {
     const values = { ...getSavedScheduleValues(saved, FORM_CONTEXT), ...changes };

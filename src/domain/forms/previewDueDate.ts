@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { addSnoozeReset, getChangedFields } from '../items/changedFields';
 import { resetStaleDoneState } from '../items/doneState';
 import { getDueDate } from '../items/dueDate';
 import { isCompleted } from '../items/item';
@@ -22,6 +23,11 @@ function buildUnsavedReminder(schedule: ScheduleFields, now: number): Reminder {
   };
 }
 
+function buildEditedReminder(saved: Reminder, schedule: ScheduleFields): Reminder {
+  const changes = addSnoozeReset(getChangedFields(saved, schedule));
+  return resetStaleDoneState(saved, { ...saved, ...changes, ...schedule });
+}
+
 /**
  * Returns the due date that saving `schedule` would give, or null when the reminder stays
  * completed. `saved` is the reminder that is being edited.
@@ -32,7 +38,7 @@ export function previewDueDate(
   { timeZone, getNow }: ValidationContext,
 ): CalendarDate | null {
   const reminder = saved
-    ? resetStaleDoneState(saved, { ...saved, ...schedule })
+    ? buildEditedReminder(saved, schedule)
     : buildUnsavedReminder(schedule, getNow());
   return isCompleted(reminder) ? null : getDueDate(reminder, timeZone);
 }

@@ -32,3 +32,8 @@ export function getChangedFields<Fields extends Record<string, unknown>>(
   );
   return pickFieldGroups(editedFields, changedNames);
 }
+
+/** Returns `changes`, with `snooze: null` when they hold the field group of the schedule. */
+export function addSnoozeReset<Changes extends object>(changes: Changes): Changes {
+  return 'kind' in changes ? { ...changes, snooze: null } : changes;
+}

@@ -49,6 +49,12 @@ describe('applyCompletion', () => {
     expect(getDueDate(reminder, deviceTimeZone)).toBe(expected);
   });
 
+  it('completes no occurrence with a doneDate before the creation of the reminder', () => {
+    const { reminder } = completeReminder({ ...monthlyReminder, lastDoneAt: null }, '2026-12-01');
+
+    expect(getDueDate(reminder, deviceTimeZone)).toBe('2027-01-01');
+  });
+
   it('bounds doneEntries', () => {
     const reminder = range(10, 20).reduce<Reminder>(
       (previous, day) => completeReminder(previous, `2027-03-${day}`).reminder,
@@ -97,6 +103,15 @@ describe('revertCompletion', () => {
     expect(getDueDate(reverted, deviceTimeZone)).toBe('2027-05-01');
   });
 
+  it('moves a calendar rule back when the first of two completions on one date is removed', () => {
+    const first = completeReminder(monthlyReminder, '2027-04-01');
+    const second = completeReminder(first.reminder, '2027-04-01');
+
+    const reverted = revertCompletion(second.reminder, first.completion, second.completion);
+
+    expect(getDueDate(reverted, deviceTimeZone)).toBe('2027-05-01');
+  });
+
   it('reopens a one-time reminder', () => {
     const { reminder, completion } = completeReminder(buildOneTimeReminder(), '2027-03-10');
 
@@ -126,6 +141,21 @@ describe('resetStaleDoneState', () => {
     const edited = resetStaleDoneState(reminder, { ...reminder, calendarRule });
 
     expect(getDueDate(edited, deviceTimeZone)).toBe('2027-03-23');
+  });
+
+  it('keeps an occurrence that was done early when the new rule also has it next', () => {
+    const calendarRule = { interval: 3, unit: 'months', startDate: '2027-01-01' };
+
+    const edited = resetStaleDoneState(reminder, { ...reminder, calendarRule });
+
+    expect(getDueDate(edited, deviceTimeZone)).toBe('2027-07-01');
+  });
+
+  it('clears completedAt when dueAt changes', () => {
+    const completed = completeReminder(buildOneTimeReminder(), '2027-03-10').reminder;
+    const edited = { ...completed, dueAt: Date.parse('2027-09-10T09:30+02:00') };
+
+    expect(resetStaleDoneState(completed, edited).completedAt).toBeNull();
   });
 
   it('clears completedAt when the kind changes', () => {

@@ -1,9 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import max from 'lodash/max';
+import maxBy from 'lodash/maxBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import type { CalendarDate } from '../dates/calendarDate';
+import { addDays, type CalendarDate } from '../dates/calendarDate';
 import type { TimeZone } from '../dates/timeZone';
+import { getFirstOccurrenceFrom } from './calendarRule';
 import type { Completion } from './completion';
 import { getScheduledDate } from './dueDate';
 import { MAX_DONE_ENTRY_COUNT } from './limits';
@@ -21,17 +23,28 @@ function getDoneEntries({ doneEntries, lastDoneAt, completedThrough }: Reminder)
 }
 
 function setDoneEntries(reminder: Reminder, entries: DoneEntry[]): Reminder {
+  const uniqueEntries = uniqBy(entries, 'completionId');
   return {
     ...reminder,
-    doneEntries: sortBy(uniqBy(entries, 'completionId'), 'doneDate').slice(-MAX_DONE_ENTRY_COUNT),
-    lastDoneAt: max(entries.map(entry => entry.doneDate)) ?? null,
-    completedThrough: max(entries.map(entry => entry.occurrenceDate)) ?? null,
+    doneEntries: sortBy(uniqueEntries, 'doneDate').slice(-MAX_DONE_ENTRY_COUNT),
+    lastDoneAt: max(uniqueEntries.map(entry => entry.doneDate)) ?? null,
+    completedThrough: max(uniqueEntries.map(entry => entry.occurrenceDate)) ?? null,
   };
+}
+
+/** Removing any of the entries that share a `doneDate` reopens the latest of their occurrences. */
+function removeDoneEntry(entries: DoneEntry[], removedEntry: DoneEntry): DoneEntry[] {
+  const { doneDate, occurrenceDate } = removedEntry;
+  const sameDateEntries = entries.filter(entry => entry.doneDate === doneDate);
+  const latestEntry = maxBy(sameDateEntries, 'occurrenceDate');
+  return entries
+    .filter(entry => entry !== removedEntry)
+    .map(entry => (entry === latestEntry ? { ...entry, occurrenceDate } : entry));
 }
 
 /**
  * Returns the calendar occurrence that a Done on `doneDate` completes. A date before `lastDoneAt`
- * only adds to the history, and completes none.
+ * or before the reminder's creation only adds to the history, and completes none.
  */
 export function getCompletedOccurrence(
   reminder: Reminder,
@@ -39,7 +52,8 @@ export function getCompletedOccurrence(
   timeZone: TimeZone,
 ): CalendarDate | null {
   const isBeforeLastDone = reminder.lastDoneAt !== null && doneDate < reminder.lastDoneAt;
-  if (reminder.calendarRule === null || isBeforeLastDone) {
+  const isBeforeCreation = doneDate < timeZone.getDate(reminder.createdAt);
+  if (reminder.calendarRule === null || isBeforeLastDone || isBeforeCreation) {
     return null;
   }
   return getScheduledDate(reminder, timeZone);
@@ -67,7 +81,7 @@ export function revertCompletion(
   const revertedEntry =
     entries.find(entry => entry.completionId === completion.id) ??
     entries.find(entry => entry.completionId === null && entry.doneDate === completion.doneDate);
-  const remainingEntries = entries.filter(entry => entry !== revertedEntry);
+  const remainingEntries = revertedEntry ? removeDoneEntry(entries, revertedEntry) : entries;
 
   if (reminder.kind === 'oneTime') {
     const isStillDone = remainingEntries.some(entry => entry.completionId !== null);
@@ -82,16 +96,27 @@ export function revertCompletion(
   return setDoneEntries(reminder, [...remainingEntries, createDoneEntry(latestRemaining)]);
 }
 
-/** Returns `edited` without the done state that its new kind, rule or `lastDoneAt` invalidates. */
+/** Returns true when `completedThrough` is the first occurrence of the rule after `lastDoneAt`. */
+function isNextOccurrenceDone({ calendarRule, lastDoneAt, completedThrough }: Reminder): boolean {
+  return (
+    calendarRule !== null &&
+    lastDoneAt !== null &&
+    getFirstOccurrenceFrom(calendarRule, addDays(lastDoneAt, 1)) === completedThrough
+  );
+}
+
+/** Returns `edited` without the done state that its new schedule or `lastDoneAt` invalidates. */
 export function resetStaleDoneState(previous: Reminder, edited: Reminder): Reminder {
-  const isSameKind = edited.kind === previous.kind;
+  // A change of kind also changes dueAt.
+  const isSameDueAt = edited.dueAt === previous.dueAt;
   if (
-    isSameKind &&
+    isSameDueAt &&
     edited.lastDoneAt === previous.lastDoneAt &&
     isEqual(edited.calendarRule, previous.calendarRule)
   ) {
     return edited;
   }
-  const completedAt = isSameKind ? edited.completedAt : null;
-  return { ...edited, doneEntries: [], completedThrough: null, completedAt };
+  const completedAt = isSameDueAt ? edited.completedAt : null;
+  const completedThrough = isNextOccurrenceDone(edited) ? edited.completedThrough : null;
+  return { ...edited, doneEntries: [], completedThrough, completedAt };
 }

@@ -82,7 +82,10 @@ describe('creating an item', () => {
 describe('updating an item', () => {
   it.each([
     [{ name: 'Renamed' }, { name: 'Renamed' }],
-    [{ intervalDays: 7 }, { kind: 'repeating', intervalDays: 7, calendarRule: null, dueAt: null }],
+    [
+      { intervalDays: 7 },
+      { kind: 'repeating', intervalDays: 7, calendarRule: null, dueAt: null, snooze: null },
+    ],
   ])('queues %j as %j', async (changes, expectedPayload) => {
     const { store } = await createTestStore({ items: [reminder], isOnline: false });
 
@@ -231,4 +234,16 @@ describe('importRecords', () => {
 
     await expect(store.dispatch(importRecords(records))).rejects.toThrow(ItemLimitError);
   });
+});
+
+it('ends the snooze when dueAt changes within its scheduled date', async () => {
+  const item = buildOneTimeReminder({ dueAt: Date.parse('2027-03-10T09:00+01:00') });
+  const phone = await createTestStore({ items: [item] });
+  await phone.store.dispatch(snoozeReminder(item.id, '2027-03-11'));
+
+  await phone.store.dispatch(
+    updateReminder(item.id, { dueAt: Date.parse('2027-03-10T18:00+01:00') }),
+  );
+
+  expect(getShownDueDate(phone, item.id)).toBe('2027-03-10');
 });

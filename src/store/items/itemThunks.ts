@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
 import { type CalendarDate, calendarDateSchema } from '../../domain/dates/calendarDate';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
-import { pickFieldGroups } from '../../domain/items/changedFields';
+import { addSnoozeReset, pickFieldGroups } from '../../domain/items/changedFields';
 import { createSnooze } from '../../domain/items/dueDate';
 import type { Item } from '../../domain/items/item';
 import { assertItemCount } from '../../domain/items/ItemLimitError';
@@ -82,7 +82,9 @@ export function updateReminder(
   changes: Partial<ReminderFields>,
 ): AppThunk<Promise<void>> {
   return updateItem(id, item =>
-    pickFieldGroups(reminderFieldsSchema.parse({ ...item, ...changes }), Object.keys(changes)),
+    addSnoozeReset(
+      pickFieldGroups(reminderFieldsSchema.parse({ ...item, ...changes }), Object.keys(changes)),
+    ),
   );
 }
 
