@@ -17,7 +17,7 @@
         display: flex;
       }
       /* Modals render outside #root; this keeps them as wide as the phone frame. */
-      [aria-modal] {
+      body > :not(#root) [aria-modal] {
         max-width: 430px;
         margin-inline: auto !important;
       }
