@@ -71,7 +71,9 @@ export const WARRANTY_HEADERS: [Column, string[]][] = [
   ]],
   ['expiryDate', [
     'expiry date', 'datum isteka', 'expiration date', 'HB.warranty_expires', 'warranty expires',
-    'warranty expiry', 'warranty until', 'warranty end', 'istek garancije', 'garancija do',
+    'warranty expiry', 'warranty expiry date', 'warranty expiration', 'warranty expiration date',
+    'warranty until', 'warranty end', 'warranty ends', 'warranty end date', 'istek garancije',
+    'datum isteka garancije', 'garancija ističe', 'kraj garancije', 'garancija do',
     'garancija važi do', 'valid until', 'važi do', 'expires on', 'expires', 'expiry', 'end date',
     'ističe', 'istek',
   ]],

@@ -19,6 +19,8 @@ describe('a date cell', () => {
     '5-Mar-26',
     'March 5th, 2026',
     '5. marta 2026.',
+    '5. marta 2026. godine',
+    '05.03.2026.god.',
     '5. март 2026.',
   ])('reads "%s"', text => {
     expect(parseDates([text]).dates).toEqual(['2026-03-05']);

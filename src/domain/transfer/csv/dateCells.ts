@@ -17,6 +17,8 @@ const MONTH_PATTERNS = [
 ];
 
 const TIME_SUFFIX_PATTERN = /(t|,?\s)\d{1,2}:\d\d(:\d\d(\.\d+)?)?\s?([ap]m|z|utc|[+-]\d\d:?\d\d)?$/;
+/** Serbian writes "godine", "god." or "g." after the year. */
+const YEAR_SUFFIX_PATTERN = /g(od(ine)?)?\.?$/;
 const YEAR_FIRST_PATTERN = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})\.?$/;
 const DOTTED_PATTERN = /^(\d{1,2})\.\s?(\d{1,2})\.\s?(\d{4}|\d\d)\.?$/;
 const DAY_MONTH_NAME_PATTERN =
@@ -39,7 +41,10 @@ function getMonthNumber(monthName = ''): string {
 
 /** Returns the date in `text`, or null. `order` applies only to forms such as 05/03/2026. */
 export function parseDate(text: string, order: DateOrder): CalendarDate | null {
-  const dateText = foldText(text).replace(TIME_SUFFIX_PATTERN, '').trim();
+  const dateText = foldText(text)
+    .replace(TIME_SUFFIX_PATTERN, '')
+    .replace(YEAR_SUFFIX_PATTERN, '')
+    .trim();
   const yearFirst = YEAR_FIRST_PATTERN.exec(dateText);
   if (yearFirst) {
     return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);

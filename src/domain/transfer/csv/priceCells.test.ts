@@ -7,6 +7,8 @@ describe('a price cell', () => {
     [{ Price: '1\u00a0299,90\u00a0€' }, 1299.9, 'EUR'],
     [{ Price: '£1,299.90' }, 1299.9, 'GBP'],
     [{ Price: '$20', Currency: 'cad' }, 20, 'CAD'],
+    [{ Price: '300 evr' }, 300, 'EUR'],
+    [{ Price: '20', Currency: 'ISK' }, 20, 'ISK'],
     [{ 'Cena u RSD': '500' }, 500, 'RSD'],
     [{ 'Price ($)': '0' }, 0, 'USD'],
   ])('reads %j as %d %s', (cells, amount, currency) => {
@@ -23,11 +25,16 @@ describe('a price cell', () => {
     [{ Price: '.99' }, 'invalidPrice'],
     [{ Price: '12k' }, 'invalidPrice'],
     [{ Price: 'gift' }, 'invalidPrice'],
+    [{ Price: 'oko 5000' }, 'invalidPrice'],
     [{ Price: '1000000000' }, 'invalidPrice'],
     [{ Price: '5', Currency: 'coins' }, 'invalidCurrency'],
     [{ Price: '5 €', Currency: 'RSD' }, 'conflictingCurrency'],
   ])('rejects %j with the code %s', (cells, code) => {
     expect(parseText(buildSpreadsheet(cells)).problems).toMatchObject([{ code }]);
+  });
+
+  it.each(['Cena (PDV)', 'Price (net)'])('reads no currency from the header %s', header => {
+    expect(parseText(buildSpreadsheet({ [header]: '500' })).unreadColumns).toEqual([header]);
   });
 
   it('reads thousands when another price proves the other decimal separator', () => {

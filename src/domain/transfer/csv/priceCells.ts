@@ -9,11 +9,18 @@ export const DECIMAL_SEPARATORS: DecimalSeparator[] = [',', '.'];
 
 const CURRENCY_PATTERNS = Object.entries({
   RSD: /^din(\.|ara?)?$/,
-  EUR: /^(€|euros?|evr[oa])$/,
+  EUR: /^(€|euros?|eura|evr[oa]?)$/,
   USD: /^\$$/,
   GBP: /^£$/,
   BAM: /^km$/,
 });
+
+/** Beside an amount or in a header, another three-letter word, such as "oko" or "PDV", is no code. */
+// prettier-ignore
+const COMMON_CURRENCY_CODES = [
+  'RSD', 'EUR', 'USD', 'GBP', 'CHF', 'BAM', 'MKD', 'HRK', 'HUF', 'RON', 'BGN', 'CZK', 'PLN', 'SEK',
+  'NOK', 'DKK', 'RUB', 'TRY', 'CAD', 'AUD', 'NZD', 'JPY', 'CNY', 'INR', 'AED',
+];
 
 /** An amount with optional text, such as a currency, before or after it. */
 const PRICE_PATTERN = /^(\D*)(\d(?:[\d.,'\s]*\d)?)(\D*)$/;
@@ -29,11 +36,11 @@ interface PriceReading {
 
 const NO_PRICE: PriceReading = { price: null, hasDefaultCurrency: false };
 
-/** Returns the ISO 4217 code for a code, a symbol or a name such as "din.". */
+/** Returns the ISO 4217 code for a common code, a symbol or a name such as "din.". */
 function parseCurrency(text: string): string | undefined {
   const name = foldText(text);
   const namedCode = CURRENCY_PATTERNS.find(([, pattern]) => pattern.test(name))?.[0];
-  return namedCode ?? (/^[a-z]{3}$/.test(name) ? name.toUpperCase() : undefined);
+  return namedCode ?? COMMON_CURRENCY_CODES.find(code => code === name.toUpperCase());
 }
 
 /** Splits a header such as "Price (EUR)" or "Cena u RSD" into its title and its currency. */
@@ -84,10 +91,13 @@ function readCurrency(price: Cell, currencyText: string, currency?: Cell): strin
   if (!currency) {
     return priceCurrency ?? splitPriceHeader(price.header).currency;
   }
-  const columnCurrency = parseCurrency(currency.text);
-  if (!columnCurrency) {
-    throw new RowError('invalidCurrency', currency);
-  }
+  const code = parseCurrency(currency.text) ?? currency.text.toUpperCase();
+  const columnCurrency = validateCell(
+    currency,
+    priceSchema.shape.currency,
+    code,
+    'invalidCurrency',
+  );
   // Many currencies share the dollar sign, so it contradicts none.
   if (priceCurrency && priceCurrency !== columnCurrency && currencyText !== '$') {
     throw new RowError('conflictingCurrency', price);

@@ -19,7 +19,10 @@ describe('readLength', () => {
     [{ 'Warranty years': '1', 'Warranty days': '10' }, 375, 'days'],
     [{ Warranty: 'Lifetime' }, 50, 'years'],
     [{ Lifetime: 'TRUE' }, 50, 'years'],
+    [{ Expires: 'Lifetime' }, 50, 'years'],
     [{ Expires: '2026-07-10' }, 6, 'months'],
+    [{ 'Warranty Expiration Date': '2026-07-10' }, 6, 'months'],
+    [{ 'Datum isteka garancije': '10.7.2026.' }, 6, 'months'],
   ])('reads %j as %d %s', (cells, lengthValue, lengthUnit) => {
     expect(parseLengthCells(cells).items).toMatchObject([{ lengthValue, lengthUnit }]);
   });

@@ -36,7 +36,7 @@ export function readIsLifetime(cells: Cells): boolean {
     }
     return true;
   }
-  return [cells.duration, cells.years, cells.months].some(
+  return [cells.duration, cells.years, cells.months, cells.expiryDate].some(
     cell => cell && LIFETIME_PATTERN.test(foldText(cell.text)),
   );
 }
