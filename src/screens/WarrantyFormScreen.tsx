@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'lodash/isEqual';
 import { type ReactNode, useMemo, useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +11,7 @@ import { WarrantyLengthSection } from '../components/form/WarrantyLengthSection'
 import { WarrantyOptions } from '../components/form/WarrantyOptions';
 import { ReceiptField } from '../components/receipt/ReceiptField';
 import { isBlank } from '../domain/forms/fieldSchemas';
-import { getPriceValues } from '../domain/forms/priceForm';
+import { getPriceValues, type PriceValues } from '../domain/forms/priceForm';
 import {
   createWarrantyFormSchema,
   getDraftWarrantyValues,
@@ -43,6 +44,7 @@ export function WarrantyFormScreen({
     source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
   const receipt = useReceiptDraft(isDeleted ? undefined : saved);
   const receiptFieldRef = useRef<ScrollTargetRef>(null);
+  const scannedValues = useRef<{ purchaseDate?: string; price?: PriceValues }>({});
   const target: FormTarget = { type: 'warranty', source, isDeleted };
 
   const schema = useMemo(
@@ -82,11 +84,15 @@ export function WarrantyFormScreen({
     );
   });
 
-  function fillEmptyFields({ purchaseDate, price }: FiscalPurchase): void {
-    if (isPurchaseDateDefault) {
+  /** Fills each field that is unset or still holds the value of an earlier scan. */
+  function applyScan({ purchaseDate, price }: FiscalPurchase): void {
+    const scanned = scannedValues.current;
+    if (isPurchaseDateDefault || getValues('purchaseDate') === scanned.purchaseDate) {
+      scanned.purchaseDate = purchaseDate;
       setValue('purchaseDate', purchaseDate, { shouldDirty: true, shouldTouch: true });
     }
-    if (isBlank(getValues('price.amount'))) {
+    if (isBlank(getValues('price.amount')) || isEqual(getValues('price'), scanned.price)) {
+      scanned.price = getPriceValues(price);
       setValue('price', getPriceValues(price), { shouldDirty: true });
     }
   }
@@ -132,7 +138,7 @@ export function WarrantyFormScreen({
       />
       <WarrantyLengthSection control={control} />
       <ScrollTarget ref={receiptFieldRef}>
-        <ReceiptField draft={receipt} onRetry={submit} onScan={fillEmptyFields} />
+        <ReceiptField draft={receipt} onRetry={submit} onScan={applyScan} />
       </ScrollTarget>
       <FormTextField
         control={control}

@@ -53,6 +53,13 @@ describe('Android manifest', () => {
     ]);
   });
 
+  it('removes the backend that uploads ML Kit metrics', () => {
+    expect(application.service.map(service => service.$)).toContainEqual({
+      'android:name': 'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
+      'tools:node': 'remove',
+    });
+  });
+
   it.each([
     ['shared text', 'SEND', { 'android:mimeType': 'text/plain' }],
     ['app links', 'VIEW', { 'android:scheme': 'navreme' }],

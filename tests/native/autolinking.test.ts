@@ -7,6 +7,9 @@ const NATIVE_PACKAGES = Object.keys(dependencies).filter(name =>
   existsSync(getProjectPath('node_modules', name, 'android')),
 );
 
+const ML_KIT_PACKAGE = 'react-native-vision-camera-barcode-scanner';
+const ANDROID_ONLY_PACKAGES = ['react-native-android-widget', ML_KIT_PACKAGE];
+
 function runAutolinking(...commandArguments) {
   const output = execFileSync(
     process.execPath,
@@ -31,11 +34,15 @@ describe('autolinking', () => {
   });
 
   it('links every native dependency and the widget module on iOS', () => {
-    const expected = NATIVE_PACKAGES.filter(name => name !== 'react-native-android-widget');
+    const expected = NATIVE_PACKAGES.filter(name => !ANDROID_ONLY_PACKAGES.includes(name));
 
     expect(getLinkedPackages('ios')).toEqual(
       expect.arrayContaining([...expected, 'widget-timeline']),
     );
+  });
+
+  it('does not link ML Kit on iOS', () => {
+    expect(getLinkedPackages('ios')).not.toContain(ML_KIT_PACKAGE);
   });
 
   it('finds no native module installed in two versions', () => {

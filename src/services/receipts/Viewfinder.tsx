@@ -1,27 +1,15 @@
 import { type ReactNode, useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, useCameraDevice, usePhotoOutput } from 'react-native-vision-camera';
-import {
-  type TargetBarcodeFormat,
-  useBarcodeScannerOutput,
-} from 'react-native-vision-camera-barcode-scanner';
 import type { ViewfinderProps } from '../../types/camera';
 import { getFileUri } from './fileSystem';
-
-/** A new array would make the library recreate the scanner on each render. */
-const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
+import { useQrCodeOutput } from './useQrCodeOutput';
 
 export function Viewfinder({ ref, isTorchOn, onQrCode, onError }: ViewfinderProps): ReactNode {
   const device = useCameraDevice('back');
   const [isRunning, setIsRunning] = useState(false);
   const photoOutput = usePhotoOutput({ containerFormat: 'jpeg' });
-  const scannerOutput = useBarcodeScannerOutput({
-    barcodeFormats: BARCODE_FORMATS,
-    // A fiscal QR code holds about 900 characters, which is too dense for preview-sized frames.
-    outputResolution: 'full',
-    onBarcodeScanned: barcodes => barcodes.forEach(({ rawValue }) => onQrCode(rawValue ?? '')),
-    onError,
-  });
+  const scannerOutput = useQrCodeOutput({ onQrCode, onError });
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {

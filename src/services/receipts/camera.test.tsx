@@ -14,11 +14,10 @@ jest.mock('react-native-vision-camera', () => ({
   Camera: jest.fn(() => null),
   VisionCamera: {},
   getDefaultCameraDevice: jest.fn(),
+  isScannedCode: (object: object) => 'value' in object,
   useCameraDevice: jest.fn(),
+  useObjectOutput: (options: object) => options,
   usePhotoOutput: () => ({ capturePhotoToFile: async () => ({ filePath: '/tmp/photo.jpg' }) }),
-}));
-jest.mock('react-native-vision-camera-barcode-scanner', () => ({
-  useBarcodeScannerOutput: (options: object) => options,
 }));
 
 function mockDevice(device: { hasTorch: boolean } | undefined) {
@@ -80,11 +79,11 @@ describe('Viewfinder', () => {
     expect(await ref.current?.takePhoto()).toBe('file:///tmp/photo.jpg');
   });
 
-  it('reports the text of a QR code', () => {
+  it('reports the text of a QR code on iOS', () => {
     const { onQrCode } = renderViewfinder();
     const [, scannerOutput] = getCameraProps().outputs;
 
-    scannerOutput.onBarcodeScanned([{ rawValue: 'https://example.com' }]);
+    scannerOutput.onObjectsScanned([{ value: 'https://example.com' }]);
 
     expect(onQrCode).toHaveBeenCalledWith('https://example.com');
   });

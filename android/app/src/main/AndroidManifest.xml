@@ -101,5 +101,10 @@
       android:exported="false"
       android:grantUriPermissions="true"
       tools:replace="android:exported" />
+
+    <!-- With no backend registered, ML Kit's usage metrics are dropped instead of uploaded. -->
+    <service
+      android:name="com.google.android.datatransport.runtime.backends.TransportBackendDiscovery"
+      tools:node="remove" />
   </application>
 </manifest>

@@ -153,6 +153,17 @@ describe('a fiscal QR code', () => {
     });
   });
 
+  it('replaces the date and the price that an earlier scan filled', async () => {
+    const form = await openCamera();
+    await form.showQrCode(encodeFiscalQrCode({ total: 250, timestamp: Date.parse('2027-01-15') }));
+    await capturePhoto();
+
+    expect(await scanAndSave(form)).toMatchObject({
+      purchaseDate: '2027-03-05',
+      price: { amount: 4599.9 },
+    });
+  });
+
   it('keeps a date that the user chose', async () => {
     const form = await renderReceiptForm();
     await pressButton(/^Purchase date/);
