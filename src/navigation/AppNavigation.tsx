@@ -11,6 +11,7 @@ import { useShareIntake } from '../hooks/useShareIntake';
 import { useTheme } from '../hooks/useTheme';
 import { selectSession } from '../store/session/sessionSlice';
 import type { RootStackParamList } from '../types/navigation';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
 
@@ -23,6 +24,7 @@ export function AppNavigation(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { status } = useAppSelector(selectSession);
   const [routeName, setRouteName] = useState('');
+  const [stackDepth, setStackDepth] = useState(1);
   const canNavigate = status === 'signedIn' && routeName !== '';
   const linking = useMemo(() => createLinking(services, canNavigate), [services, canNavigate]);
   const navigationTheme = useMemo(
@@ -35,8 +37,9 @@ export function AppNavigation(): ReactNode {
   );
   useShareIntake(navigationRef);
 
-  function updateRouteName(): void {
+  function updateRoute(): void {
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');
+    setStackDepth(navigationRef.getRootState()?.routes.length ?? 1);
   }
 
   if (status === 'restoring') {
@@ -48,13 +51,14 @@ export function AppNavigation(): ReactNode {
       theme={navigationTheme}
       linking={linking}
       onReady={() => {
-        updateRouteName();
+        updateRoute();
         services.device.hideSplashScreen();
       }}
-      onStateChange={updateRouteName}
+      onStateChange={updateRoute}
     >
       <RootNavigator />
       <ToastHost hasAddButton={ROUTES_WITH_ADD_BUTTON.includes(routeName)} />
+      <DoubleTapGuard key={stackDepth} />
     </NavigationContainer>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildReminder } from '../../tests/support/builders';
 import { renderItemDetail } from '../../tests/support/renderItemDetail';
 import { confirmPickerValue, enterText, pressButton } from '../../tests/support/userActions';
@@ -23,6 +23,17 @@ describe('SnoozeScreen', () => {
     await selectSnoozeChoice(choice);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
+  });
+
+  it('returns to the detail after a second press during the save', async () => {
+    const { navigation } = await renderItemDetail(overdueReminder);
+    await pressButton('Snooze');
+    const choice = screen.getByRole('button', { name: /^Tomorrow/ });
+
+    fireEvent.press(choice);
+    await fireEventAsync.press(choice);
+
+    expect(navigation.getCurrentRoute().name).toBe('ItemDetail');
   });
 
   it('snoozes to a picked date', async () => {

@@ -32,6 +32,12 @@ test('Done restarts an overdue reminder and lists its note', async ({ page }) =>
   await expect(page.getByRole('button', { name: 'New cartridge' })).toBeVisible();
 });
 
+test('the Done sheet is as wide as the screen', async ({ page }) => {
+  await clickButton(page, 'Done');
+
+  await expect(page.getByRole('dialog')).toHaveCSS('width', '390px');
+});
+
 test('a snooze moves the due date until it is undone', async ({ page }) => {
   await clickButton(page, 'Snooze');
   await getButtonByTitle(page, 'In 3 days').click();

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { type Colors, Radius, Shadows, Sizes, Spacing } from '../../constants/theme';
@@ -14,7 +15,7 @@ interface ToastHostProps {
   hasAddButton: boolean;
 }
 
-/** Displays the toasts of `showToast`, above the tab bar or a screen's footer. */
+/** Displays the toasts of `showToast`, above the tab bar, a screen's footer and the keyboard. */
 export function ToastHost({ hasAddButton }: ToastHostProps): ReactNode {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -52,12 +53,20 @@ export function ToastHost({ hasAddButton }: ToastHostProps): ReactNode {
     );
   }
 
+  // The library's own `avoidKeyboard` does nothing on Android and covers the footer on iOS.
   return (
-    <Toast
-      position="bottom"
-      bottomOffset={insets.bottom + Sizes.tabBar + Spacing.lg + 2}
-      config={{ success: renderToast, error: renderToast }}
-    />
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
+    >
+      <Toast
+        avoidKeyboard={false}
+        position="bottom"
+        bottomOffset={insets.bottom + Sizes.tabBar + Spacing.lg + 2}
+        config={{ success: renderToast, error: renderToast }}
+      />
+    </KeyboardStickyView>
   );
 }
 
