@@ -21,12 +21,17 @@ export interface FormTarget {
   isDeleted: boolean;
 }
 
+interface KeptValues {
+  name: string;
+  notes: string;
+}
+
 interface FormExit {
   guard: DiscardGuard;
   /** Leaves the form open when `change` was not saved. */
   saveAndClose: (change: AppThunk<Promise<unknown>>) => Promise<void>;
-  /** Opens the other type's form with `name`. It asks first when `hasOtherInput` would be lost. */
-  switchType: (name: string, hasOtherInput: boolean) => void;
+  /** Opens the other type's form with `keptValues`. It asks first when `hasOtherInput` would be lost. */
+  switchType: (keptValues: KeptValues, hasOtherInput: boolean) => void;
 }
 
 function getSourceText(source: ReminderFormSource | undefined): string {
@@ -64,12 +69,14 @@ export function useFormExit(
     showToast(t(`form.${type}.saved`));
   }
 
-  function switchType(name: string, hasOtherInput: boolean): void {
+  function switchType({ name, notes }: KeptValues, hasOtherInput: boolean): void {
     if (!hasOtherInput) {
       guard.allowRemoval();
     }
     const draft = switchDraftType(type, name, { sourceText, language });
-    navigation.dispatch(StackActions.replace(OTHER_FORM_ROUTES[type], { mode: 'review', draft }));
+    navigation.dispatch(
+      StackActions.replace(OTHER_FORM_ROUTES[type], { mode: 'review', draft, notes }),
+    );
   }
 
   return { guard, saveAndClose, switchType };

@@ -31,7 +31,7 @@ type SaveWarranty = (target: { itemId: string; receiptKey: string | null }) => P
 export interface ReceiptDraft {
   /** The warranty's stored receipt, until the user removes it. `photo` takes precedence. */
   storedKey: string | null;
-  /** A new photo, which stays on the phone until `submit`. */
+  /** A new photo, which stays on the phone until `submitReceipt`. */
   photo: DraftPhoto | null;
   activity: ReceiptActivity;
   isBusy: boolean;
@@ -42,7 +42,7 @@ export interface ReceiptDraft {
    * Uploads a new photo and then calls `saveWarranty`, which must await its save. After a failed
    * upload it calls nothing, and `activity` holds the failure.
    */
-  submit: (saveWarranty: SaveWarranty) => Promise<void>;
+  submitReceipt: (saveWarranty: SaveWarranty) => Promise<void>;
 }
 
 /** Holds a form's receipt. Pass the `warranty` that the form opened with, or none for a new one. */
@@ -102,7 +102,7 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
     setActivity({ status: 'idle' });
   }
 
-  async function submit(saveWarranty: SaveWarranty): Promise<void> {
+  async function submitReceipt(saveWarranty: SaveWarranty): Promise<void> {
     if (!photo) {
       await saveWarranty({ itemId, receiptKey: storedKey });
       return;
@@ -133,6 +133,6 @@ export function useReceiptDraft(warranty?: Warranty): ReceiptDraft {
     isDirty: photo !== null || storedKey !== initialKey,
     attachPhoto,
     removeReceipt,
-    submit,
+    submitReceipt,
   };
 }

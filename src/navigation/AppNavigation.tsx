@@ -24,7 +24,7 @@ export function AppNavigation(): ReactNode {
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const { status } = useAppSelector(selectSession);
   const [routeName, setRouteName] = useState('');
-  const [stackDepth, setStackDepth] = useState(1);
+  const [topRouteKey, setTopRouteKey] = useState<string>();
   const canNavigate = status === 'signedIn' && routeName !== '';
   const linking = useMemo(() => createLinking(services, canNavigate), [services, canNavigate]);
   const navigationTheme = useMemo(
@@ -39,7 +39,7 @@ export function AppNavigation(): ReactNode {
 
   function updateRoute(): void {
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');
-    setStackDepth(navigationRef.getRootState()?.routes.length ?? 1);
+    setTopRouteKey(navigationRef.getRootState()?.routes.at(-1)?.key);
   }
 
   if (status === 'restoring') {
@@ -58,7 +58,7 @@ export function AppNavigation(): ReactNode {
     >
       <RootNavigator />
       <ToastHost hasAddButton={ROUTES_WITH_ADD_BUTTON.includes(routeName)} />
-      <DoubleTapGuard key={stackDepth} />
+      <DoubleTapGuard key={topRouteKey} />
     </NavigationContainer>
   );
 }

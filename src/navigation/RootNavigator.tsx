@@ -1,6 +1,7 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import type { ReactNode } from 'react';
 import { useAppSelector } from '../hooks/useAppSelector';
+import { AddChooserScreen } from '../screens/AddChooserScreen';
 import { DeleteAccountScreen } from '../screens/DeleteAccountScreen';
 import { EditCompletionScreen } from '../screens/EditCompletionScreen';
 import { ExportScreen } from '../screens/ExportScreen';
@@ -41,6 +42,7 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="Import" component={ImportScreen} />
           <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
           <Stack.Group screenOptions={SHEET_OPTIONS}>
+            <Stack.Screen name="AddChooser" component={AddChooserScreen} />
             <Stack.Screen name="QuickReminder" component={QuickReminderScreen} />
             <Stack.Screen name="MarkDone" component={MarkDoneScreen} />
             <Stack.Screen name="EditCompletion" component={EditCompletionScreen} />

@@ -20,7 +20,7 @@ export function MarkDoneScreen({ navigation, route }: RootScreenProps<'MarkDone'
   const [doneDate, setDoneDate] = useState<CalendarDate>();
   const { form, guard, closeAfterSave } = useSheetForm(createCompletionFormSchema(t), { note: '' });
 
-  const submit = form.handleSubmit(async ({ note }) => {
+  const submitForm = form.handleSubmit(async ({ note }) => {
     if (await markDone(reminderId, { note, doneDate })) {
       closeAfterSave();
     }
@@ -42,7 +42,7 @@ export function MarkDoneScreen({ navigation, route }: RootScreenProps<'MarkDone'
             icon="check"
             label={t('reminder.done.save')}
             isBusy={form.formState.isSubmitting}
-            onPress={submit}
+            onPress={submitForm}
           />
         </>
       ) : (

@@ -29,7 +29,7 @@ export function QuickReminderScreen({ navigation }: RootScreenProps<'QuickRemind
   const { form, guard, closeAfterSave } = useSheetForm(schema, { name: '' });
   const previewTime = deviceTimeZone.getTime(getQuickReminderDueAt(minutes, now));
 
-  const submit = form.handleSubmit(async fields => {
+  const submitForm = form.handleSubmit(async fields => {
     const { isSaved } = await saveChange(createReminder(fields));
     if (isSaved) {
       closeAfterSave();
@@ -52,7 +52,7 @@ export function QuickReminderScreen({ navigation }: RootScreenProps<'QuickRemind
         icon="bell-ring-outline"
         label={t('reminder.quick.save', { time: previewTime })}
         isBusy={form.formState.isSubmitting}
-        onPress={submit}
+        onPress={submitForm}
       />
       <DiscardSheet guard={guard} />
     </SheetLayout>

@@ -90,9 +90,18 @@ describe('ReminderFormScreen in review mode', () => {
     expect(screen.getByLabelText('Product')).toHaveDisplayValue('Water filter');
   });
 
-  it('asks before a switch that would lose other input', async () => {
+  it('keeps the notes when it switches to a warranty', async () => {
     await renderReview();
     await enterText('Notes', 'Under the sink');
+
+    await pressButton('Make it a warranty');
+
+    expect(screen.getByLabelText('Notes')).toHaveDisplayValue('Under the sink');
+  });
+
+  it('asks before a switch that would lose other input', async () => {
+    await renderReview();
+    await enterText('Repeat every', '45');
 
     await pressButton('Make it a warranty');
 

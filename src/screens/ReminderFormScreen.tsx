@@ -47,8 +47,10 @@ function getSourceValues(
   if (source?.mode === 'date') {
     return getDraftReminderValues({ kind: 'oneTime', dueDate: source.date }, context);
   }
-  const draft = source?.mode === 'review' ? source.draft : undefined;
-  return getDraftReminderValues(draft?.type === 'reminder' ? draft.fields : {}, context);
+  if (source?.mode === 'review' && source.draft.type === 'reminder') {
+    return { ...getDraftReminderValues(source.draft.fields, context), notes: source.notes ?? '' };
+  }
+  return getDraftReminderValues({}, context);
 }
 
 export function ReminderFormScreen({
@@ -73,10 +75,12 @@ export function ReminderFormScreen({
       : getSourceValues(source, defaultsContext),
   });
   const isIncomplete = useWatch({ control, compute: isReminderIncomplete });
-  const hasOtherInput = Object.keys(formState.dirtyFields).some(name => name !== 'name');
+  const hasOtherInput = Object.keys(formState.dirtyFields).some(
+    name => name !== 'name' && name !== 'notes',
+  );
   const { guard, saveAndClose, switchType } = useFormExit(target, formState.isDirty);
 
-  const submit = handleSubmit(
+  const submitForm = handleSubmit(
     fields =>
       saveAndClose(
         saved && !isDeleted
@@ -92,8 +96,8 @@ export function ReminderFormScreen({
       guard={guard}
       isIncomplete={isIncomplete}
       isBusy={formState.isSubmitting}
-      onSubmit={submit}
-      onSwitchType={() => switchType(getValues('name'), hasOtherInput)}
+      onSubmit={submitForm}
+      onSwitchType={() => switchType(getValues(), hasOtherInput)}
     >
       <FormTextField
         control={control}

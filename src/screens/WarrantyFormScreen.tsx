@@ -40,8 +40,8 @@ export function WarrantyFormScreen({
   const validationContext = useValidationContext();
   const { initialItem, isDeleted } = useEditedItem(source);
   const saved = initialItem?.type === 'warranty' ? initialItem : undefined;
-  const draftFields =
-    source?.mode === 'review' && source.draft.type === 'warranty' ? source.draft.fields : {};
+  const review = source?.mode === 'review' ? source : undefined;
+  const draftFields = review?.draft.type === 'warranty' ? review.draft.fields : {};
   const receipt = useReceiptDraft(isDeleted ? undefined : saved);
   const receiptFieldRef = useRef<ScrollTargetRef>(null);
   const scannedValues = useRef<{ purchaseDate?: string; price?: PriceValues }>({});
@@ -55,11 +55,12 @@ export function WarrantyFormScreen({
     resolver: zodResolver(schema),
     defaultValues: saved
       ? getSavedWarrantyValues(saved, currency)
-      : getDraftWarrantyValues(draftFields, today, currency),
+      : { ...getDraftWarrantyValues(draftFields, today, currency), notes: review?.notes ?? '' },
   });
   const isIncomplete = useWatch({ control, compute: isWarrantyIncomplete });
   const hasOtherInput =
-    receipt.isDirty || Object.keys(formState.dirtyFields).some(name => name !== 'product');
+    receipt.isDirty ||
+    Object.keys(formState.dirtyFields).some(name => name !== 'product' && name !== 'notes');
   const isPurchaseDateDefault =
     !formState.touchedFields.purchaseDate && !saved && !draftFields.purchaseDate;
   const { guard, saveAndClose, switchType } = useFormExit(
@@ -67,12 +68,12 @@ export function WarrantyFormScreen({
     formState.isDirty || receipt.isDirty,
   );
 
-  const submit = handleSubmit(fields => {
+  const submitForm = handleSubmit(fields => {
     if (receipt.photo) {
       // The field shows the progress of the upload, and its failure.
       receiptFieldRef.current?.focus();
     }
-    return receipt.submit(({ itemId, receiptKey }) =>
+    return receipt.submitReceipt(({ itemId, receiptKey }) =>
       saveAndClose(
         saved && !isDeleted
           ? updateWarranty(
@@ -104,8 +105,10 @@ export function WarrantyFormScreen({
       isIncomplete={isIncomplete}
       isBusy={formState.isSubmitting || receipt.isBusy}
       isLocked={receipt.activity.status === 'uploading'}
-      onSubmit={submit}
-      onSwitchType={() => switchType(getValues('product'), hasOtherInput)}
+      onSubmit={submitForm}
+      onSwitchType={() =>
+        switchType({ name: getValues('product'), notes: getValues('notes') }, hasOtherInput)
+      }
     >
       <FormTextField
         control={control}
@@ -130,15 +133,11 @@ export function WarrantyFormScreen({
         name="purchaseDate"
         label={t('form.purchaseDate')}
         maxDate={today}
-        warning={
-          source?.mode === 'review' && isPurchaseDateDefault
-            ? t('form.purchaseDateHint')
-            : undefined
-        }
+        warning={review && isPurchaseDateDefault ? t('form.purchaseDateHint') : undefined}
       />
       <WarrantyLengthSection control={control} />
       <ScrollTarget ref={receiptFieldRef}>
-        <ReceiptField draft={receipt} onRetry={submit} onScan={applyScan} />
+        <ReceiptField draft={receipt} onRetry={submitForm} onScan={applyScan} />
       </ScrollTarget>
       <FormTextField
         control={control}

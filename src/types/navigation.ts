@@ -10,7 +10,10 @@ export type TabParamList = {
 };
 
 /** What a form starts from. With no source, it is empty. */
-export type FormSource = { mode: 'edit'; itemId: string } | { mode: 'review'; draft: AiDraft };
+export type FormSource =
+  | { mode: 'edit'; itemId: string }
+  /** `notes` are those of the form that the user switched from. */
+  | { mode: 'review'; draft: AiDraft; notes?: string };
 
 export type ReminderFormSource =
   | FormSource
@@ -29,6 +32,7 @@ export type RootStackParamList = {
   Export: undefined;
   Import: undefined;
   DeleteAccount: undefined;
+  AddChooser: { reminderDate?: CalendarDate };
   QuickReminder: undefined;
   MarkDone: { reminderId: string };
   EditCompletion: { reminderId: string; completionId: string };

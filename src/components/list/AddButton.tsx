@@ -1,11 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { type Colors, Radius, Shadows, Sizes, Spacing } from '../../constants/theme';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { useStyles } from '../../hooks/useStyles';
 import { Icon, Touchable } from '../common';
-import { AddSheet } from './AddSheet';
 
 interface AddButtonProps {
   /** The due date that a new reminder starts with. */
@@ -16,23 +16,16 @@ interface AddButtonProps {
 export function AddButton({ reminderDate }: AddButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
-  const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const navigation = useNavigation();
 
   return (
-    <>
-      <Touchable
-        aria-label={t('home.add.title')}
-        onPress={() => setIsSheetVisible(true)}
-        style={styles.button}
-      >
-        <Icon name="plus" size={28} color="onPrimary" />
-      </Touchable>
-      <AddSheet
-        isVisible={isSheetVisible}
-        reminderDate={reminderDate}
-        onClose={() => setIsSheetVisible(false)}
-      />
-    </>
+    <Touchable
+      aria-label={t('home.add.title')}
+      onPress={() => navigation.navigate('AddChooser', { reminderDate })}
+      style={styles.button}
+    >
+      <Icon name="plus" size={28} color="onPrimary" />
+    </Touchable>
   );
 }
 

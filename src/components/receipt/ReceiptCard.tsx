@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Warranty } from '../../domain/items/warranty';
 import { useReceiptFile } from '../../hooks/useReceiptFile';
-import { Icon, Touchable } from '../common';
+import { ActionRow, Icon, RowGroup, Touchable } from '../common';
 import { ReceiptSummary } from './ReceiptSummary';
 
 interface ViewerLinkProps {
@@ -37,7 +37,21 @@ interface ReceiptCardProps {
   warranty: Warranty;
 }
 
-/** The detail screen's link to the viewer. It renders nothing for a warranty with no receipt. */
+/** The detail screen's link to the viewer, or to the form for a warranty with no receipt. */
 export function ReceiptCard({ warranty: { id, receiptKey } }: ReceiptCardProps): ReactNode {
-  return receiptKey ? <ViewerLink itemId={id} receiptKey={receiptKey} /> : null;
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (receiptKey) {
+    return <ViewerLink itemId={id} receiptKey={receiptKey} />;
+  }
+  return (
+    <RowGroup>
+      <ActionRow
+        icon="camera-plus-outline"
+        title={t('receipt.add')}
+        subtitle={t('receipt.addExplanation')}
+        onPress={() => navigation.navigate('WarrantyForm', { mode: 'edit', itemId: id })}
+      />
+    </RowGroup>
+  );
 }

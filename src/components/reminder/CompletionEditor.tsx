@@ -32,7 +32,7 @@ export function CompletionEditor({ completion }: CompletionEditorProps): ReactNo
     }
   }
 
-  const submit = form.handleSubmit(({ note }) =>
+  const submitForm = form.handleSubmit(({ note }) =>
     note === completion.note
       ? closeAfterSave()
       : saveAndClose(updateCompletionNote(reminderId, id, note), t('reminder.completion.saved')),
@@ -47,7 +47,7 @@ export function CompletionEditor({ completion }: CompletionEditorProps): ReactNo
         autoFocus={completion.note === null}
         multiline
       />
-      <Button label={t('common.save')} isBusy={form.formState.isSubmitting} onPress={submit} />
+      <Button label={t('common.save')} isBusy={form.formState.isSubmitting} onPress={submitForm} />
       <Button
         variant="secondary"
         icon="trash-can-outline"

@@ -2,6 +2,8 @@ export const receipt = {
   title: 'Receipt',
   photo: 'Receipt photo',
   private: 'Only you can see it',
+  add: 'Add the receipt',
+  addExplanation: 'A store will ask for it with a claim',
   fromCamera: 'Camera',
   fromGallery: 'Gallery',
   replace: 'Replace the photo',

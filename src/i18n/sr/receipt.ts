@@ -2,6 +2,8 @@ export const receipt = {
   title: 'Račun',
   photo: 'Slika računa',
   private: 'Vidite ga samo vi',
+  add: 'Dodajte račun',
+  addExplanation: 'Trebaće vam za reklamaciju',
   fromCamera: 'Kamera',
   fromGallery: 'Galerija',
   replace: 'Zamenite sliku',

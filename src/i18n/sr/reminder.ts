@@ -37,5 +37,5 @@ export const reminder = {
     originalDate: 'Prvobitni rok: {{date}}',
     remove: 'Poništi odlaganje',
   },
-  reopen: 'Vrati u aktivne',
+  reopen: 'Vrati na listu',
 };
