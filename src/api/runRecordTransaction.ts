@@ -21,6 +21,7 @@ import type { FirebaseClient } from './firebaseClient';
 
 /** The SDK never times out a transaction on a stalled connection. */
 const TRANSACTION_TIMEOUT_MS = 20_000;
+const REFUSAL_CODES = ['permission-denied', 'invalid-argument'];
 
 /**
  * Implements `RemoteStore.runTransaction`. Unlike `setDoc`, a transaction fails when offline, so
@@ -60,7 +61,7 @@ export async function runRecordTransaction(
     return { status: 'committed', records };
   } catch (error) {
     // A missing, expired or foreign session is denied too, but that says nothing about the data.
-    const isDenied = error instanceof FirebaseError && error.code === 'permission-denied';
+    const isDenied = error instanceof FirebaseError && REFUSAL_CODES.includes(error.code);
     const isRefused = isDenied && hasReadAccess && auth.currentUser?.uid === userId;
     // No retry can merge into an invalid document, and it must not block the rest of the queue.
     if (isRefused || error instanceof ZodError) {

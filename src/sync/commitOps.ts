@@ -1,5 +1,6 @@
 import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
+import { isCompletion } from '../domain/records/syncedRecord';
 import type { RemoteStore, TransactionResult } from '../types/sync';
 import { applyOps } from './applyOps';
 import { getOpKeys, type Op } from './pendingOp';
@@ -13,6 +14,10 @@ export function commitOps(
   const keys = uniqBy(ops.flatMap(getOpKeys), 'id');
   return remoteStore.runTransaction(userId, keys, existingRecords => {
     const recordsById = keyBy(existingRecords, 'id');
-    return Object.values(applyOps(ops, id => recordsById[id]));
+    const writes = applyOps(ops, id => recordsById[id]);
+    // A reminder that is created as a tombstone triggers no cleanup, so its completions are omitted.
+    return Object.values(writes).filter(
+      record => !(isCompletion(record) && writes[record.reminderId]?.deleted),
+    );
   });
 }

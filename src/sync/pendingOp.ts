@@ -64,6 +64,14 @@ export function buildUpdateOp(
   return { ...getOpTarget(record, now), op: 'update', payload: changes };
 }
 
+/** Returns false for the ops that create the User and Settings, or save the device's locale. */
+export function isUserChange({ entity, op, payload }: Op): boolean {
+  if (entity !== 'settings') {
+    return entity !== 'user';
+  }
+  return op === 'update' && !('timezone' in payload) && payload.isLanguageChosen !== false;
+}
+
 /** Returns the keys of the records that applying `op` reads. */
 export function getOpKeys(op: Op): RecordKey[] {
   const keys: RecordKey[] = [{ type: op.entity, id: op.recordId }];

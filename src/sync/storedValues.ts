@@ -1,6 +1,10 @@
 import attempt from 'lodash/attempt';
+import chunk from 'lodash/chunk';
 import type { z } from 'zod';
 import type { KeyValueStorage } from '../types/sync';
+
+/** AsyncStorage's `multiGet` deduplicates its keys in quadratic time. */
+const KEYS_PER_READ = 500;
 
 interface StoredValues<Value> {
   values: Value[];
@@ -32,12 +36,14 @@ export async function readStoredValues<Value>(
   schema: z.ZodType<Value>,
 ): Promise<StoredValues<Value>> {
   const result: StoredValues<Value> = { values: [], unreadableKeys: [] };
-  for (const [key, json] of await storage.multiGet(await findKeys(storage, prefix))) {
-    const value = parseStoredValue(json, schema);
-    if (value === null) {
-      result.unreadableKeys.push(key);
-    } else {
-      result.values.push(value);
+  for (const keys of chunk(await findKeys(storage, prefix), KEYS_PER_READ)) {
+    for (const [key, json] of await storage.multiGet(keys)) {
+      const value = parseStoredValue(json, schema);
+      if (value === null) {
+        result.unreadableKeys.push(key);
+      } else {
+        result.values.push(value);
+      }
     }
   }
   return result;

@@ -38,7 +38,6 @@ export function createTestPhone<Overrides extends Partial<Services> = object>(
 ) {
   const defaultServices = {
     ...createTestServices(),
-    DateTimePicker: () => null,
     storage: createMemoryStorage(),
     network: createMemoryNetwork(),
     remoteStore: createMemoryRemoteStore(server),

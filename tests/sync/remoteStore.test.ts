@@ -88,6 +88,10 @@ describe('runTransaction', () => {
     expect(await commitReminder(client, { intervalDays: 0 })).toEqual({ status: 'refused' });
   });
 
+  it('reports a refusal of a value that Firestore cannot store', async () => {
+    expect(await commitReminder(client, { notes: undefined })).toEqual({ status: 'refused' });
+  });
+
   it('reports a refusal when the stored document is invalid', async () => {
     await seedRecords(user.uid, { items: [buildReminder({ id: 'invalid', name: '' })] });
 

@@ -6,6 +6,7 @@ import {
   reconnectPhones,
   relaunchOffline,
 } from '../../../tests/support/testPhones';
+import { MINUTE_MS } from '../../domain/dates/durations';
 import { markDone } from '../history/completionThunks';
 import { applyServerUpdate } from '../records/applyServerUpdate';
 import { startSession } from '../session/sessionThunks';
@@ -57,6 +58,12 @@ describe('selectListStatus', () => {
     return phone;
   }
 
+  async function createTimedOutPhone() {
+    const phone = await createUnansweredPhone();
+    await jest.advanceTimersByTimeAsync(MINUTE_MS);
+    return phone;
+  }
+
   it('is loading while nothing is cached and the server has not answered', async () => {
     const { store } = await createUnansweredPhone();
 
@@ -85,6 +92,29 @@ describe('selectListStatus', () => {
     services.remoteStore.setReachable(true);
 
     await store.dispatch(retrySync());
+    await flushMicrotasks();
+
+    expect(selectListStatus(store.getState())).toBe('ready');
+  });
+
+  it('is error when the first answer of the server times out', async () => {
+    const { store } = await createTimedOutPhone();
+
+    expect(selectListStatus(store.getState())).toBe('error');
+  });
+
+  it('is loading when retrySync follows a timeout', async () => {
+    const { store } = await createTimedOutPhone();
+
+    await store.dispatch(retrySync());
+
+    expect(selectListStatus(store.getState())).toBe('loading');
+  });
+
+  it('is ready when the server answers after the timeout', async () => {
+    const { store, services } = await createTimedOutPhone();
+
+    services.remoteStore.setReachable(true);
     await flushMicrotasks();
 
     expect(selectListStatus(store.getState())).toBe('ready');

@@ -7,7 +7,7 @@ import {
   selectRecordById,
   selectServerRecords,
 } from '../records/recordsSlice';
-import { selectHasReceivedItems, selectSyncState } from '../sync/syncSlice';
+import { selectHasReceivedItems, selectHasSubscriptionError } from '../sync/syncSlice';
 import type { RootState } from '../types';
 
 type ListStatus = 'loading' | 'ready' | 'error';
@@ -55,6 +55,5 @@ export function selectListStatus(state: RootState): ListStatus {
   if (selectHasReceivedItems(state) || selectItems(state).length > 0) {
     return 'ready';
   }
-  const { subscriptionStatus } = selectSyncState(state);
-  return subscriptionStatus === 'failed' || !selectIsOnline(state) ? 'error' : 'loading';
+  return selectHasSubscriptionError(state) || !selectIsOnline(state) ? 'error' : 'loading';
 }

@@ -1,10 +1,10 @@
-import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import mapValues from 'lodash/mapValues';
 import type { RecordsById, SyncedRecord } from '../../domain/records/syncedRecord';
 import { applyOps } from '../../sync/applyOps';
-import type { PendingOp } from '../../sync/pendingOp';
+import { isUserChange, type PendingOp } from '../../sync/pendingOp';
 import type { CacheContents } from '../../sync/recordCache';
 import { sessionEnded } from '../session/sessionSlice';
 
@@ -86,8 +86,11 @@ export const recordsSlice = createSlice({
     selectServerRecords: state => state.serverRecords,
     selectPendingRecords: state => state.pendingRecords,
     selectPendingOps: state => state.pendingOps,
-    /** The number of changes that the server has not acknowledged. */
-    selectPendingOpCount: state => state.pendingOps.length,
+    /** The number of the user's changes that the server has not acknowledged. */
+    selectPendingOpCount: createSelector(
+      [(state: RecordsState) => state.pendingOps],
+      ops => ops.filter(isUserChange).length,
+    ),
   },
 });
 

@@ -63,6 +63,16 @@ it('saves a changed time zone on the next launch', async () => {
   expect(getLiveRecords(phone, 'settings')).toMatchObject([{ timezone: 'America/New_York' }]);
 });
 
+it('saves a changed time zone when the app returns to the foreground', async () => {
+  const phone = await createTestStore();
+  phone.services.device.locale = { language: 'en', timezone: 'America/New_York' };
+
+  phone.triggerForeground();
+  await flushMicrotasks();
+
+  expect(getLiveRecords(phone, 'settings')).toMatchObject([{ timezone: 'America/New_York' }]);
+});
+
 it('does not overwrite the time zone of a phone that launched later', async () => {
   const phone = await createTestStore();
   const device = createDeviceWithLocale({ timezone: 'Asia/Tokyo' });

@@ -1,5 +1,10 @@
-import { buildOneTimeReminder, buildReminder, NOW } from '../../../tests/support/builders';
-import { createTestStore } from '../../../tests/support/createTestStore';
+import {
+  buildOneTimeReminder,
+  buildReminder,
+  buildSettings,
+  NOW,
+} from '../../../tests/support/builders';
+import { createTestStore, TEST_USER } from '../../../tests/support/createTestStore';
 import {
   collectDroppedItemNames,
   flushMicrotasks,
@@ -9,10 +14,12 @@ import {
   reconnectPhones,
   relaunchOffline,
 } from '../../../tests/support/testPhones';
+import { waitForState } from '../../../tests/support/waitForState';
 import { HOUR_MS, MINUTE_MS } from '../../domain/dates/durations';
 import { markDone } from '../history/completionThunks';
 import { createReminder, deleteItem, updateReminder } from '../items/itemThunks';
 import { selectPendingOpCount, selectPendingOps } from '../records/recordsSlice';
+import { startSession } from '../session/sessionThunks';
 import { updateSettings } from '../settings/settingsThunks';
 
 const reminder = buildReminder({ name: 'Water filter' });
@@ -28,8 +35,25 @@ describe('offline', () => {
 
     await store.dispatch(editNotes);
     await store.dispatch(markDone(reminder.id));
+    await store.dispatch(updateSettings({ language: 'sr', isLanguageChosen: true }));
 
-    expect(selectPendingOpCount(store.getState())).toBe(2);
+    expect(selectPendingOpCount(store.getState())).toBe(3);
+  });
+
+  it.each([
+    ['a new account', undefined],
+    ['an account with another time zone', buildSettings({ timezone: 'Asia/Tokyo' })],
+    ['an account with another device language', buildSettings({ language: 'sr' })],
+  ])('does not count the ops that initialize %s', async (_name, settings) => {
+    const { store, services } = await createTestStore({ settings, isSignedIn: false });
+    services.network.setOnline(false);
+
+    await store.dispatch(startSession(TEST_USER));
+    await waitForState(store, state =>
+      selectPendingOps(state).some(op => op.entity === 'settings'),
+    );
+
+    expect(selectPendingOpCount(store.getState())).toBe(0);
   });
 
   it('keeps the order of the ops across a relaunch', async () => {

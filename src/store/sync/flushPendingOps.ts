@@ -16,7 +16,8 @@ import type { AppThunk, RootState } from '../types';
 import { flushFailed, pendingOpDropped, selectSyncState } from './syncSlice';
 
 const MAX_TRIES = 3;
-const MAX_OPS_PER_TRANSACTION = 50;
+/** The rules call `exists()` for each document, and Firestore guarantees a transaction 20 calls. */
+const MAX_OPS_PER_TRANSACTION = 20;
 
 function selectOpItemName(state: RootState, op: PendingOp): string | null {
   const itemId = op.reminderId ?? op.recordId;

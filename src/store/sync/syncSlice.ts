@@ -5,8 +5,8 @@ import { localDataLoaded, serverUpdateReceived } from '../records/recordsSlice';
 import { sessionEnded } from '../session/sessionSlice';
 
 interface SyncState {
-  /** `idle` until Firebase Auth has confirmed the user. */
-  subscriptionStatus: 'idle' | 'active' | 'failed';
+  /** `idle` until Firebase Auth has confirmed the user. A `timedOut` subscription stays open. */
+  subscriptionStatus: 'idle' | 'active' | 'timedOut' | 'failed';
   cursors: Cursors;
   /** False after a failed cache write. The stored cursors then must not advance. */
   isCacheComplete: boolean;
@@ -30,6 +30,9 @@ export const syncSlice = createSlice({
   reducers: {
     subscriptionRequested(state) {
       state.subscriptionStatus = 'active';
+    },
+    subscriptionTimedOut(state) {
+      state.subscriptionStatus = 'timedOut';
     },
     subscriptionFailed(state) {
       state.subscriptionStatus = 'failed';
@@ -63,14 +66,18 @@ export const syncSlice = createSlice({
     selectSyncState: state => state,
     /** True once the server has answered for both item types, in this launch or an earlier one. */
     selectHasReceivedItems: ({ cursors }) => 'reminder' in cursors && 'warranty' in cursors,
+    selectHasSubscriptionError: ({ subscriptionStatus }) =>
+      subscriptionStatus === 'timedOut' || subscriptionStatus === 'failed',
   },
 });
 
 export const {
   subscriptionRequested,
+  subscriptionTimedOut,
   subscriptionFailed,
   flushFailed,
   cursorsAdvanced,
   cacheWriteFailed,
 } = syncSlice.actions;
-export const { selectSyncState, selectHasReceivedItems } = syncSlice.selectors;
+export const { selectSyncState, selectHasReceivedItems, selectHasSubscriptionError } =
+  syncSlice.selectors;

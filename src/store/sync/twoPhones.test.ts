@@ -21,7 +21,13 @@ import {
 import { DAY_MS, MINUTE_MS } from '../../domain/dates/durations';
 import type { Item } from '../../domain/items/item';
 import { markDone, removeCompletion } from '../history/completionThunks';
-import { deleteItem, snoozeReminder, updateReminder, updateWarranty } from '../items/itemThunks';
+import {
+  createReminder,
+  deleteItem,
+  snoozeReminder,
+  updateReminder,
+  updateWarranty,
+} from '../items/itemThunks';
 import { selectSettings } from '../settings/settingsSelectors';
 import { updateSettings } from '../settings/settingsThunks';
 import { startSession } from '../session/sessionThunks';
@@ -167,6 +173,17 @@ describe('a delete', () => {
 
     expect(getShownItem(phoneB, id)).toBeUndefined();
     expect(phoneB.server.getRecord(TEST_USER.id, reminder)).not.toHaveProperty('name');
+  });
+
+  it('leaves no completion of a reminder that was also created offline', async () => {
+    const phone = await createTestStore({ isOnline: false });
+    const reminderId = await phone.store.dispatch(createReminder(reminder));
+    await phone.store.dispatch(markDone(reminderId));
+    await phone.store.dispatch(deleteItem(reminderId));
+
+    await reconnectPhones(phone);
+
+    expect(getLiveRecords(phone, 'completion')).toEqual([]);
   });
 
   it('discards a later offline Done without a refusal', async () => {
