@@ -6,7 +6,7 @@ import { MAX_URGENT_DAYS, MIN_URGENT_DAYS } from '../../domain/settings/settings
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { selectSettings } from '../../store/settings/settingsSelectors';
-import { updateSettings } from '../../store/settings/settingsThunks';
+import { adjustUrgentDays } from '../../store/settings/settingsThunks';
 import { IconButton, RowContent, RowGroup, Section } from '../common';
 
 export function UrgentWindowSection(): ReactNode {
@@ -27,14 +27,14 @@ export function UrgentWindowSection(): ReactNode {
                 icon="minus"
                 label={t('settings.urgentWindow.decrease')}
                 isDisabled={urgentDays <= MIN_URGENT_DAYS}
-                onPress={() => saveChange(updateSettings({ urgentDays: urgentDays - 1 }))}
+                onPress={() => saveChange(adjustUrgentDays(-1))}
               />
               <IconButton
                 variant="outline"
                 icon="plus"
                 label={t('settings.urgentWindow.increase')}
                 isDisabled={urgentDays >= MAX_URGENT_DAYS}
-                onPress={() => saveChange(updateSettings({ urgentDays: urgentDays + 1 }))}
+                onPress={() => saveChange(adjustUrgentDays(1))}
               />
             </View>
           }

@@ -8,7 +8,7 @@ import { createTestDevice } from '../../../tests/support/testDevice';
 import { flushMicrotasks, getLiveRecords } from '../../../tests/support/testPhones';
 import type { DeviceLocale } from '../../domain/settings/settings';
 import { selectLanguage, selectSettings } from './settingsSelectors';
-import { updateSettings } from './settingsThunks';
+import { adjustUrgentDays, updateSettings } from './settingsThunks';
 
 function createDeviceWithLocale(locale: Partial<DeviceLocale>) {
   const device = createTestDevice();
@@ -81,4 +81,14 @@ it('does not overwrite the time zone of a phone that launched later', async () =
   await flushMicrotasks();
 
   expect(selectSettings(phone.store.getState()).timezone).toBe('Asia/Tokyo');
+});
+
+describe('adjustUrgentDays', () => {
+  it('counts an adjustment that is made while the previous one is being saved', async () => {
+    const { store } = await createTestStore();
+
+    await Promise.all([store.dispatch(adjustUrgentDays(1)), store.dispatch(adjustUrgentDays(1))]);
+
+    expect(selectSettings(store.getState()).urgentDays).toBe(9);
+  });
 });
