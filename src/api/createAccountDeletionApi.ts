@@ -16,6 +16,7 @@ export function createAccountDeletionApi(
 
   /** Revocation needs a new authorization code, because a code is valid for five minutes. */
   async function prepareRequest(): Promise<DeletionRequest | 'cancelled'> {
+    await auth.authStateReady();
     const user = auth.currentUser;
     if (!user?.providerData.some(({ providerId }) => providerId === PROVIDER_IDS.apple)) {
       return {};

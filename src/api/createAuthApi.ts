@@ -55,6 +55,8 @@ export function createAuthApi(
   return {
     onUserChange: listener => auth.onAuthStateChanged(user => listener(user && convertUser(user))),
 
+    waitUntilReady: () => auth.authStateReady(),
+
     signUp: ({ email, password }) =>
       runAuthRequest(async () => {
         await createUserWithEmailAndPassword(auth, email, password);

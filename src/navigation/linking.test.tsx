@@ -64,6 +64,18 @@ describe.each([
   });
 });
 
+describe('a link over the detail of another item', () => {
+  it('closes the delete confirmation of that item', async () => {
+    const otherReminder = buildReminder({ id: 'other' });
+    const { services } = await launchWithLink(ITEM_LINK, { items: [REMINDER, otherReminder] });
+    await pressButton('Delete');
+
+    await act(async () => services.links.emitUrl('navreme://item/other'));
+
+    expect(screen.queryByText(t('detail.reminder.deleteTitle'))).not.toBeOnTheScreen();
+  });
+});
+
 describe('a link without a route', () => {
   it.each(['navreme://expo-sharing', 'navreme://DeleteAccount', 'navreme://item'])(
     '%s leaves the current screen open',

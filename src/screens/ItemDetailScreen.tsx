@@ -42,6 +42,8 @@ export function ItemDetailScreen({ navigation, route }: RootScreenProps<'ItemDet
   }
   return (
     <ScrollScreen
+      // A link to another item reuses this route, and must not inherit its sheet or scroll offset.
+      key={item.id}
       header={<DetailHeader item={item} onDelete={() => deleteAndClose(item)} />}
       footer={
         item.type === 'reminder' ? (

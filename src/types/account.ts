@@ -28,6 +28,8 @@ export interface IdentityProvider<Credential = ProviderCredential> {
 export interface AuthApi {
   /** Calls `listener` once Firebase Auth has resolved the stored user, and with each change. */
   onUserChange(listener: (user: User | null) => void): Unsubscribe;
+  /** Resolves once Firebase Auth has resolved the stored user: up to 60 s on a stalled connection. */
+  waitUntilReady(): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   signInWithPassword(credentials: Credentials): Promise<void>;
   /** Resolves without a sign-in when the user cancels. */

@@ -57,6 +57,14 @@ describe('createGoogleProvider', () => {
     });
   });
 
+  it('is unavailable on iOS with an empty iosClientId', async () => {
+    jest.replaceProperty(Platform, 'OS', 'ios');
+
+    const request = createGoogleProvider({ ...SETTINGS, iosClientId: '' }).requestCredential();
+
+    await expect(request).rejects.toMatchObject({ reason: 'methodUnavailable' });
+  });
+
   it('is unavailable without its settings', async () => {
     const request = createGoogleProvider({}).requestCredential();
 

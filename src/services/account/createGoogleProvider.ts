@@ -1,4 +1,5 @@
 import { GoogleSignin, isCancelledResponse } from '@react-native-google-signin/google-signin';
+import { Platform } from 'react-native';
 import { AuthError } from '../../domain/account/AuthError';
 import type { IdentityProvider } from '../../types/account';
 
@@ -13,7 +14,8 @@ export function createGoogleProvider({
 }: GoogleSettings): IdentityProvider {
   return {
     async requestCredential() {
-      if (!webClientId) {
+      // An empty iosClientId raises a native exception that only a debug build catches.
+      if (!webClientId || (Platform.OS === 'ios' && !iosClientId)) {
         throw new AuthError('methodUnavailable');
       }
       GoogleSignin.configure({ webClientId, iosClientId });

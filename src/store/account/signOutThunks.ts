@@ -12,7 +12,9 @@ export function signOutLocally(): AppThunk<Promise<void>> {
 
 /** Signs out at the user's request. Unsent changes are discarded. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { auth }) => {
+    // Until then Firebase Auth keeps its stored user, who would start a new session.
+    await auth.waitUntilReady();
     // The server needs the user's token to remove the registration.
     await dispatch(unregisterPush());
     await dispatch(signOutLocally());

@@ -1,3 +1,4 @@
+import once from 'lodash/once';
 import { buildReminder, TEST_USER_ID } from '../../../tests/support/builders';
 import { createTestStore, TEST_USER } from '../../../tests/support/createTestStore';
 import { TEST_EMAIL_LINK } from '../../../tests/support/services/accountServices';
@@ -58,6 +59,18 @@ describe('sign-in', () => {
 });
 
 describe('sign-out', () => {
+  it('is not reported as an expiry when Firebase Auth resolves its stored user late', async () => {
+    const { store, services } = await createTestStore();
+    store.dispatch(watchAuth());
+    const resolveStoredUser = once(() => services.emitUser(TEST_USER));
+    services.auth.waitUntilReady = resolveStoredUser;
+    services.auth.signOut = () => resolveStoredUser().then(() => services.emitUser(null));
+
+    await store.dispatch(signOut());
+
+    expect(selectAccountState(store.getState()).notice).toBeNull();
+  });
+
   it('removes the stored data of the account', async () => {
     const { store, findUserKeys } = await createWatchedStore();
 

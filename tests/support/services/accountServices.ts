@@ -32,6 +32,7 @@ export function createTestAccountServices() {
 
   const auth: AuthApi = {
     onUserChange: users.subscribe,
+    waitUntilReady: async () => {},
     signUp: ({ email }) => signIn(email),
     signInWithPassword: ({ email }) => signIn(email),
     signInWithProvider: providerName => signIn(null, providerName),
