@@ -5,6 +5,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { AwsClient } from 'aws4fetch';
+import waitOn from 'wait-on';
 
 const MINIO_ADDRESS = '127.0.0.1:9400';
 const READY_TIMEOUT_MS = 30_000;
@@ -55,7 +56,7 @@ async function testStorage(): Promise<void> {
   const minioExit = once(minio, 'exit');
   try {
     const readinessUrl = `http-get://${MINIO_ADDRESS}/minio/health/ready`;
-    await runCommand('wait-on', '--timeout', String(READY_TIMEOUT_MS), readinessUrl);
+    await waitOn({ resources: [readinessUrl], timeout: READY_TIMEOUT_MS });
     await createBucket();
     await runCommand('npm', 'run', 'with-emulators', '--', TEST_COMMAND);
   } finally {

@@ -1,4 +1,4 @@
-import { md5 } from '@noble/hashes/legacy';
+import { md5 } from '@noble/hashes/legacy.js';
 
 interface FiscalReceipt {
   /** In dinars. */

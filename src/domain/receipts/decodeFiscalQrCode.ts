@@ -1,4 +1,4 @@
-import { md5 } from '@noble/hashes/legacy';
+import { md5 } from '@noble/hashes/legacy.js';
 import attempt from 'lodash/attempt';
 import isEqual from 'lodash/isEqual';
 import isError from 'lodash/isError';

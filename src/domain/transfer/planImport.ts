@@ -1,5 +1,5 @@
-import { md5 } from '@noble/hashes/legacy';
-import { bytesToHex } from '@noble/hashes/utils';
+import { md5 } from '@noble/hashes/legacy.js';
+import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import countBy from 'lodash/countBy';
 import partition from 'lodash/partition';
 import type { Item } from '../items/item';
@@ -33,7 +33,7 @@ export interface ImportPlan extends Omit<ParsedFile, 'rows'> {
  * protect nothing, and without a JIT compiler MD5 is three times as fast as SHA-256.
  */
 function deriveId(seed: string): string {
-  return bytesToHex(md5(seed));
+  return bytesToHex(md5(utf8ToBytes(seed)));
 }
 
 /** Returns a key that is equal for two entries of the same purchase or the same reminder. */
