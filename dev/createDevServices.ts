@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { browserLocalPersistence } from 'firebase/auth';
-import { createDraftApi } from '../src/api/draftApi';
-import { createFirebaseClient } from '../src/api/firebaseClient';
+import { createDraftApi } from '../src/api/createDraftApi';
 import { createRemoteStore } from '../src/api/createRemoteStore';
+import { createFirebaseClient } from '../src/api/firebaseClient';
 import type { Services } from '../src/types/services';
 import { EMULATOR_FIREBASE_OPTIONS, EMULATOR_HOST } from './emulatorConfig';
 import { createDevAccountServices } from './fakes/accountServices';

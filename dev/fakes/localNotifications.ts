@@ -5,7 +5,7 @@ import type {
   NotificationTrigger,
 } from '../../src/types/notifications';
 
-export interface FakeLocalNotifications extends LocalNotifications {
+interface FakeLocalNotifications extends LocalNotifications {
   permissions: NotificationPermissions;
   /** Displays and returns the notifications whose triggers are due at `now`. */
   fireTriggers(now: number): AppNotification[];

@@ -1,7 +1,7 @@
 import type { AppNotification } from '../../src/domain/notifications/appNotification';
 import type { PushListener, PushService } from '../../src/types/notifications';
 
-export interface FakePush extends PushService {
+interface FakePush extends PushService {
   /** While false, registration is refused, as by a server without a gateway. */
   isAvailable: boolean;
   isRegistered: boolean;

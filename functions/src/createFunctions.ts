@@ -10,7 +10,7 @@ import {
 } from './notifications/notificationFunctions';
 import { createReceiptFunctions, type ReceiptDependencies } from './receipts/receiptFunctions';
 
-export interface FunctionDependencies {
+interface FunctionDependencies {
   account: AccountDependencies;
   drafts: DraftDependencies;
   notifications: NotificationDependencies;

@@ -1,13 +1,8 @@
 import { adminAuth, adminFirestore } from '../../dev/emulatorAdmin';
 import { getDeletionMarkerPath } from '../../src/domain/account/deletion';
-import {
-  clickButton,
-  fillConfirmationWord,
-  fillTextbox,
-  openSettings,
-  requestEmailLink,
-} from '../../tests/support/accountActions';
-import { signIn } from '../../tests/support/browserTest';
+import { fillConfirmationWord, requestEmailLink } from '../../tests/support/browser/accountActions';
+import { signIn } from '../../tests/support/browser/browserTest';
+import { clickButton, fillTextbox, openSettings } from '../../tests/support/browser/pageActions';
 import { expect, test } from './screenshotTest';
 
 test('sign-in', async ({ page, context, t, user, captureScreen }) => {

@@ -1,6 +1,6 @@
 import { buildDemoRecords } from '../../dev/demoRecords';
-import { getRelativeDate } from '../../tests/support/browserTest';
-import { selectCalendarDay } from '../../tests/support/selectCalendarDay';
+import { getRelativeDate } from '../../tests/support/browser/browserTest';
+import { selectCalendarDay } from '../../tests/support/browser/selectCalendarDay';
 import { expect, test } from './screenshotTest';
 
 test('calendar', async ({ page, t, language, openHome, captureScreen }) => {

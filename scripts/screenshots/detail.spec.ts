@@ -2,10 +2,10 @@ import type { Page } from '@playwright/test';
 import { buildDemoRecords } from '../../dev/demoRecords';
 import { getItemName } from '../../src/domain/items/item';
 import type { Language } from '../../src/domain/settings/settings';
-import { clickButton } from '../../tests/support/accountActions';
-import { getRelativeDate, signIn } from '../../tests/support/browserTest';
+import { getRelativeDate, signIn } from '../../tests/support/browser/browserTest';
+import { getButtonByTitle } from '../../tests/support/browser/itemActions';
+import { clickButton } from '../../tests/support/browser/pageActions';
 import { buildReminder } from '../../tests/support/builders';
-import { getButtonByTitle } from '../../tests/support/itemActions';
 import { expect, LONG_NAME, test } from './screenshotTest';
 
 async function openDemoItem(page: Page, language: Language, itemId: string) {

@@ -1,6 +1,6 @@
-import { clickButton, fillTextbox } from '../../tests/support/accountActions';
-import { getRelativeDate } from '../../tests/support/browserTest';
-import { clickRadio, openNewForm, pickDate } from '../../tests/support/itemActions';
+import { getRelativeDate } from '../../tests/support/browser/browserTest';
+import { openNewForm, pickDate } from '../../tests/support/browser/itemActions';
+import { clickButton, clickRadio, fillTextbox } from '../../tests/support/browser/pageActions';
 import { expect, LONG_NAME, test } from './screenshotTest';
 
 const TEXTS = {

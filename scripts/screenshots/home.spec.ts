@@ -1,7 +1,7 @@
 import { buildDemoRecords } from '../../dev/demoRecords';
 import { deviceTimeZone } from '../../src/domain/dates/timeZone';
 import { createSnooze } from '../../src/domain/items/dueDate';
-import { getRelativeDate } from '../../tests/support/browserTest';
+import { getRelativeDate } from '../../tests/support/browser/browserTest';
 import { buildReminder, buildWarranty } from '../../tests/support/builders';
 import { expect, LONG_NAME, test } from './screenshotTest';
 

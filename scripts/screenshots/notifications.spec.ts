@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
+import { openSettings } from '../../tests/support/browser/pageActions';
 import { test } from './screenshotTest';
 
 const PERMISSIONS_BY_NAME = {
@@ -9,7 +10,7 @@ const PERMISSIONS_BY_NAME = {
 };
 
 async function openSection(page: Page, t: TFunction) {
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openSettings(page, t);
   await page
     .getByRole('heading', { name: t('notifications.title') })
     .evaluate(heading => heading.scrollIntoView());

@@ -2,12 +2,12 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import {
-  clickButton,
+  clickLastButton,
   fillNewWarranty,
   getReceiptCard,
   openWarranty,
   setReceiptScenario,
-} from '../../tests/support/receiptActions';
+} from '../../tests/support/browser/receiptActions';
 import { test } from './screenshotTest';
 
 const PRODUCTS = { en: 'Washing machine', sr: 'Veš-mašina' };
@@ -20,7 +20,7 @@ function scrollToReceiptField(page: Page, t: TFunction) {
 }
 
 async function acceptPhoto(page: Page, t: TFunction) {
-  await clickButton(page, t('receipt.camera.use'));
+  await clickLastButton(page, t('receipt.camera.use'));
   await page.getByText(t('receipt.newPhoto')).waitFor();
 }
 
@@ -31,39 +31,39 @@ test.beforeEach(async ({ page, t, language, openHome }) => {
 });
 
 test('receipt camera and upload', async ({ page, t, captureScreen }) => {
-  await clickButton(page, t('receipt.fromCamera'));
+  await clickLastButton(page, t('receipt.fromCamera'));
   await captureScreen('receipt-camera');
 
-  await clickButton(page, t('receipt.camera.takePhoto'));
+  await clickLastButton(page, t('receipt.camera.takePhoto'));
   await captureScreen('receipt-camera-review');
 
   await setReceiptScenario(page, 'fiscalQrCode');
-  await clickButton(page, t('receipt.camera.retake'));
+  await clickLastButton(page, t('receipt.camera.retake'));
   await page.getByRole('switch', { name: t('receipt.camera.torch') }).click();
   await captureScreen('receipt-camera-qr-code');
 
-  await clickButton(page, t('receipt.camera.takePhoto'));
+  await clickLastButton(page, t('receipt.camera.takePhoto'));
   await acceptPhoto(page, t);
   await scrollToReceiptField(page, t);
   await captureScreen('receipt-field-photo');
 
   await setReceiptScenario(page, 'transferFails');
-  await clickButton(page, t('common.save'));
+  await clickLastButton(page, t('common.save'));
   await captureScreen('receipt-field-upload-failed');
 
   await setReceiptScenario(page, 'transferStalls');
-  await clickButton(page, t('common.retry'));
+  await clickLastButton(page, t('common.retry'));
   await captureScreen('receipt-field-uploading');
 });
 
 test('unavailable receipt sources', async ({ page, t, context, captureScreen }) => {
   await setReceiptScenario(page, 'noCamera');
-  await clickButton(page, t('receipt.fromCamera'));
+  await clickLastButton(page, t('receipt.fromCamera'));
   await captureScreen('receipt-camera-missing');
   await page.keyboard.press('Escape');
 
   await setReceiptScenario(page, 'permissionDenied');
-  await clickButton(page, t('receipt.fromCamera'));
+  await clickLastButton(page, t('receipt.fromCamera'));
   await captureScreen('receipt-camera-denied');
   await page.keyboard.press('Escape');
 
@@ -73,7 +73,7 @@ test('unavailable receipt sources', async ({ page, t, context, captureScreen }) 
   await captureScreen('receipt-field-offline');
 
   await context.setOffline(false);
-  await clickButton(page, t('receipt.fromGallery'));
+  await clickLastButton(page, t('receipt.fromGallery'));
   await scrollToReceiptField(page, t);
   await captureScreen('receipt-field-gallery-denied');
 });
@@ -85,10 +85,10 @@ test('receipt viewer and proof of purchase', async ({
   context,
   captureScreen,
 }) => {
-  await clickButton(page, t('receipt.fromCamera'));
-  await clickButton(page, t('receipt.camera.takePhoto'));
+  await clickLastButton(page, t('receipt.fromCamera'));
+  await clickLastButton(page, t('receipt.camera.takePhoto'));
   await acceptPhoto(page, t);
-  await clickButton(page, t('common.save'));
+  await clickLastButton(page, t('common.save'));
   await page.getByText(t('form.warranty.saved')).first().waitFor();
   // Without its local files, the reloaded preview behaves like a second phone.
   await page.evaluate(() => caches.delete('receipt-files'));
@@ -103,7 +103,7 @@ test('receipt viewer and proof of purchase', async ({
   await captureScreen('receipt-viewer-failed');
 
   await setReceiptScenario(page, 'transferStalls');
-  await clickButton(page, t('common.retry'));
+  await clickLastButton(page, t('common.retry'));
   await captureScreen('receipt-viewer-loading');
 
   await context.setOffline(true);
@@ -115,13 +115,13 @@ test('receipt viewer and proof of purchase', async ({
   await page.getByRole('img', { name: t('receipt.photo') }).waitFor();
   await captureScreen('receipt-viewer');
 
-  await clickButton(page, t('common.back'));
+  await clickLastButton(page, t('common.back'));
   await captureScreen('receipt-card');
 
   const download = page.waitForEvent('download');
-  await clickButton(page, t('proof.share'));
+  await clickLastButton(page, t('proof.share'));
   const proofHtml = await readFile(await (await download).path(), 'utf8');
-  await clickButton(page, t('common.edit'));
+  await clickLastButton(page, t('common.edit'));
   await scrollToReceiptField(page, t);
   await captureScreen('receipt-field-stored');
 

@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { expect, test as browserTest } from '../../tests/support/browserTest';
+import { expect, test as browserTest } from '../../tests/support/browser/browserTest';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
 /** The heights of a phone's status bar and gesture bar. */

@@ -1,8 +1,9 @@
+import { openSettings } from '../../tests/support/browser/pageActions';
 import { test } from './screenshotTest';
 
 test('settings', async ({ page, t, openHome, captureScreen }) => {
   await openHome();
-  await page.getByRole('tab', { name: t('common.tabs.settings') }).click();
+  await openSettings(page, t);
   await captureScreen('settings');
 
   await page.getByRole('heading', { name: t('settings.urgentWindow.title') }).hover();

@@ -1,4 +1,4 @@
-import { shareText } from '../../tests/support/shareText';
+import { shareText } from '../../tests/support/browser/shareText';
 import { expect, test } from './screenshotTest';
 
 const SHARED_TEXTS = {

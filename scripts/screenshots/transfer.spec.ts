@@ -1,8 +1,8 @@
 import times from 'lodash/times';
 import { buildDemoRecords } from '../../dev/demoRecords';
 import { MAX_ITEM_COUNT } from '../../src/domain/items/limits';
+import { openTransferScreen, pickFile } from '../../tests/support/browser/transferActions';
 import { buildSpreadsheet, readFixture } from '../../tests/support/transferFixtures';
-import { openTransferScreen, pickFile } from '../../tests/support/transferPages';
 import { expect, LONG_NAME, test } from './screenshotTest';
 
 const AMBIGUOUS_SPREADSHEET = buildSpreadsheet(

@@ -1,9 +1,10 @@
-import { FunctionsError, httpsCallable } from 'firebase/functions';
+import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 import { ReceiptError } from '../domain/receipts/ReceiptError';
 import { signedUploadSchema, signedUrlSchema } from '../domain/receipts/signedUrl';
 import type { Photo, ReceiptStore, UploadListeners } from '../types/receipts';
 import type { FirebaseClient } from './firebaseClient';
+import { isFunctionsError } from './isFunctionsError';
 
 const CALL_TIMEOUT_MS = 20_000;
 
@@ -23,7 +24,7 @@ export function createReceiptStore(
       const call = httpsCallable(functions, name)(data);
       return (await pTimeout(call, { milliseconds: CALL_TIMEOUT_MS })).data;
     } catch (error) {
-      if (error instanceof FunctionsError && error.code === 'functions/failed-precondition') {
+      if (isFunctionsError(error, 'functions/failed-precondition')) {
         throw new ReceiptError('notConfigured', error.message);
       }
       throw error;

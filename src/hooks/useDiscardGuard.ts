@@ -6,11 +6,11 @@ export interface DiscardGuard {
   isConfirming: boolean;
   confirmDiscard: () => void;
   cancelDiscard: () => void;
-  /** Lets the next navigation remove the screen without a question; call it after a save. */
+  /** Lets the next navigation remove the screen without confirmation; call it after a save. */
   allowRemoval: () => void;
 }
 
-/** Holds back the screen's removal while `hasUnsavedInput`. Pass the result to `DiscardSheet`. */
+/** Blocks the screen's removal while `hasUnsavedInput`. Pass the result to `DiscardSheet`. */
 export function useDiscardGuard(hasUnsavedInput: boolean): DiscardGuard {
   const navigation = useNavigation();
   const isRemovalAllowed = useRef(false);

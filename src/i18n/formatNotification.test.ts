@@ -1,15 +1,13 @@
 import {
+  buildDueReminder,
+  buildExpiringWarranty,
   buildOneTimeReminder,
   buildReminder,
   NOW,
   TEST_USER_ID,
   TODAY,
 } from '../../tests/support/builders';
-import {
-  buildDueReminder,
-  buildExpiringWarranty,
-  summarizeOnDate,
-} from '../../tests/support/notificationFixtures';
+import { summarizeOnDate } from '../../tests/support/summaries';
 import { deviceTimeZone } from '../domain/dates/timeZone';
 import { ACTIONS_BY_CATEGORY } from '../domain/notifications/appNotification';
 import { createItemEvent } from '../domain/notifications/notificationEvent';

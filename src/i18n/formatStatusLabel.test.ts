@@ -1,17 +1,11 @@
-import {
-  buildOneTimeReminder,
-  buildReminder,
-  buildWarranty,
-  NOW,
-  TODAY,
-} from '../../tests/support/builders';
+import { buildOneTimeReminder, buildWarranty, NOW, TODAY } from '../../tests/support/builders';
+import { buildReminderDueIn, summarizeOnDate } from '../../tests/support/summaries';
 import { addDays } from '../domain/dates/calendarDate';
 import { deviceTimeZone as timeZone } from '../domain/dates/timeZone';
-import { summarizeItem } from '../domain/items/status';
 import { formatStatusLabel } from './formatStatusLabel';
 
 function formatItem(item, context = {}) {
-  const summary = summarizeItem(item, { today: TODAY, timeZone, urgentDays: 7 });
+  const summary = summarizeOnDate(item);
   return formatStatusLabel(summary, { language: 'en', timeZone, now: NOW, ...context });
 }
 
@@ -25,9 +19,7 @@ describe('formatStatusLabel', () => {
     [-1, 'sr', 'kasni 1 dan'],
     [21, 'sr', 'za 21 dan'],
   ])('labels a reminder with %i days left in %s', (daysLeft, language, expected) => {
-    const reminder = buildReminder({ intervalDays: 30, lastDoneAt: addDays(TODAY, daysLeft - 30) });
-
-    expect(formatItem(reminder, { language })).toBe(expected);
+    expect(formatItem(buildReminderDueIn(daysLeft), { language })).toBe(expected);
   });
 
   it.each([
@@ -69,7 +61,7 @@ describe('formatStatusLabel', () => {
 
   it('counts in days when 61 days are fewer than two whole months', () => {
     const warranty = buildWarranty({ purchaseDate: '2025-08-31' });
-    const summary = summarizeItem(warranty, { today: '2027-07-01', timeZone, urgentDays: 7 });
+    const summary = summarizeOnDate(warranty, '2027-07-01');
 
     expect(formatStatusLabel(summary, { language: 'en', timeZone })).toBe('61 days left');
   });

@@ -1,8 +1,8 @@
-import { getWarrantyCountdown, isLongExpired } from '../domain/countdown/warrantyCountdown';
 import { HOUR_MS, MINUTE_MS } from '../domain/dates/durations';
 import type { TimeZone } from '../domain/dates/timeZone';
 import { getDueTimestamp } from '../domain/items/dueDate';
 import type { ItemSummary } from '../domain/items/status';
+import { getWarrantyCountdown, isLongExpired } from '../domain/items/warrantyCountdown';
 import type { Language } from '../domain/settings/settings';
 import { formatDate } from './formatDate';
 import { getI18n } from './getI18n';

@@ -7,13 +7,13 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ToastHost } from '../components/common';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
-import { useShareIntake } from '../hooks/useShareIntake';
 import { useTheme } from '../hooks/useTheme';
 import { selectSession } from '../store/session/sessionSlice';
 import type { RootStackParamList } from '../types/navigation';
 import { DoubleTapGuard } from './DoubleTapGuard';
 import { createLinking } from './linking';
 import { RootNavigator } from './RootNavigator';
+import { useShareIntake } from './useShareIntake';
 
 const ROUTES_WITH_ADD_BUTTON = ['Home', 'Calendar'];
 

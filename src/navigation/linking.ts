@@ -1,5 +1,5 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { APP_LINK_PREFIX, getItemLink } from '../domain/links/appLinks';
+import { APP_LINK_PREFIX, getItemLink } from '../constants/appLinks';
 import type { RootStackParamList } from '../types/navigation';
 import type { Services } from '../types/services';
 

@@ -13,8 +13,8 @@ import type { CalendarDate } from '../domain/dates/calendarDate';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useLanguage } from '../hooks/useLanguage';
 import { formatNearDate } from '../i18n/formatDate';
-import { selectDayEntries } from '../store/calendar/calendarSelectors';
 import { selectToday } from '../store/clock/clockSlice';
+import { selectDayEntries } from '../store/list/selectDayEntries';
 
 export function CalendarScreen(): ReactNode {
   const { t } = useTranslation();

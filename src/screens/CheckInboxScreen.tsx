@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { FailureBanner } from '../components/auth/FailureBanner';
+import { useAuthRequest } from '../components/auth/useAuthRequest';
 import { AppText, Button, IconButton, RowContent, RowGroup, showToast } from '../components/common';
 import { useAppDispatch } from '../hooks/useAppDispatch';
-import { useAuthRequest } from '../hooks/useAuthRequest';
 import { sendAuthEmail } from '../store/account/emailThunks';
 import type { AuthScreenProps } from '../types/authNavigation';
 

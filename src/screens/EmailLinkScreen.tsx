@@ -4,7 +4,7 @@ import { AuthLayout } from '../components/auth/AuthLayout';
 import { EmailForm } from '../components/auth/EmailForm';
 import { ProgressState } from '../components/auth/ProgressState';
 import { SendEmailForm } from '../components/auth/SendEmailForm';
-import { useAuthRequest } from '../hooks/useAuthRequest';
+import { useAuthRequest } from '../components/auth/useAuthRequest';
 import { useServices } from '../hooks/useServices';
 import type { AuthScreenProps } from '../types/authNavigation';
 

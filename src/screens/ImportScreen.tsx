@@ -5,8 +5,8 @@ import { Button, ScreenHeader, ScrollScreen } from '../components/common';
 import { ListPlaceholder } from '../components/list/ListPlaceholder';
 import { ImportPreview } from '../components/transfer/ImportPreview';
 import { ImportStep } from '../components/transfer/ImportStep';
+import { useImport } from '../components/transfer/useImport';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { useImport } from '../hooks/useImport';
 import { selectListStatus } from '../store/items/itemSelectors';
 import type { RootScreenProps } from '../types/navigation';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Button, DiscardSheet, SheetLayout } from '../components/common';
 import { MissingItem } from '../components/detail/MissingItem';
 import { FormTextField } from '../components/form/FormTextField';
+import { useSheetForm } from '../components/form/useSheetForm';
 import { DoneDateChoice } from '../components/reminder/DoneDateChoice';
+import { useMarkDone } from '../components/reminder/useMarkDone';
 import type { CalendarDate } from '../domain/dates/calendarDate';
 import { createCompletionFormSchema } from '../domain/forms/completionForm';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { useMarkDone } from '../hooks/useMarkDone';
-import { useSheetForm } from '../hooks/useSheetForm';
 import { selectItemById } from '../store/items/itemSelectors';
 import type { RootScreenProps } from '../types/navigation';
 

@@ -2,6 +2,8 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DiscardSheet, SheetLayout, showToast } from '../components/common';
 import { FormTextField } from '../components/form/FormTextField';
+import { useSheetForm } from '../components/form/useSheetForm';
+import { useValidationContext } from '../components/form/useValidationContext';
 import { QuickReminderNotice } from '../components/notifications/QuickReminderNotice';
 import { MinutePresets } from '../components/reminder/MinutePresets';
 import { deviceTimeZone } from '../domain/dates/timeZone';
@@ -11,8 +13,6 @@ import {
 } from '../domain/forms/quickReminderForm';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useSaveChange } from '../hooks/useSaveChange';
-import { useSheetForm } from '../hooks/useSheetForm';
-import { useValidationContext } from '../hooks/useValidationContext';
 import { selectNow } from '../store/clock/clockSlice';
 import { createReminder } from '../store/items/itemThunks';
 import type { RootScreenProps } from '../types/navigation';

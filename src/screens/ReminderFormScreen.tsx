@@ -8,6 +8,10 @@ import { FormTextField } from '../components/form/FormTextField';
 import { ItemFormLayout } from '../components/form/ItemFormLayout';
 import { ReminderOptions } from '../components/form/ReminderOptions';
 import { ScheduleSection } from '../components/form/ScheduleSection';
+import { useDefaultsContext } from '../components/form/useDefaultsContext';
+import { useEditedItem } from '../components/form/useEditedItem';
+import { type FormTarget, useFormExit } from '../components/form/useFormExit';
+import { useValidationContext } from '../components/form/useValidationContext';
 import {
   createReminderFormSchema,
   getDraftReminderValues,
@@ -18,10 +22,6 @@ import {
 } from '../domain/forms/reminderForm';
 import type { DefaultsContext } from '../domain/forms/scheduleValues';
 import { getChangedFields } from '../domain/items/changedFields';
-import { useDefaultsContext } from '../hooks/useDefaultsContext';
-import { useEditedItem } from '../hooks/useEditedItem';
-import { type FormTarget, useFormExit } from '../hooks/useFormExit';
-import { useValidationContext } from '../hooks/useValidationContext';
 import { createReminder, updateReminder } from '../store/items/itemThunks';
 import type { ReminderFormSource, RootScreenProps } from '../types/navigation';
 

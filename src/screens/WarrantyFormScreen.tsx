@@ -7,9 +7,13 @@ import { FormDateField } from '../components/form/FormDateField';
 import { FormTextField } from '../components/form/FormTextField';
 import { ItemFormLayout } from '../components/form/ItemFormLayout';
 import { ScrollTarget, type ScrollTargetRef } from '../components/form/ScrollTarget';
+import { useEditedItem } from '../components/form/useEditedItem';
+import { type FormTarget, useFormExit } from '../components/form/useFormExit';
+import { useValidationContext } from '../components/form/useValidationContext';
 import { WarrantyLengthSection } from '../components/form/WarrantyLengthSection';
 import { WarrantyOptions } from '../components/form/WarrantyOptions';
 import { ReceiptField } from '../components/receipt/ReceiptField';
+import { useReceiptDraft } from '../components/receipt/useReceiptDraft';
 import { isBlank } from '../domain/forms/fieldSchemas';
 import { getPriceValues, type PriceValues } from '../domain/forms/priceForm';
 import {
@@ -22,13 +26,9 @@ import { getChangedFields } from '../domain/items/changedFields';
 import type { WarrantyFields } from '../domain/items/warranty';
 import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { useEditedItem } from '../hooks/useEditedItem';
-import { type FormTarget, useFormExit } from '../hooks/useFormExit';
-import { useReceiptDraft } from '../hooks/useReceiptDraft';
-import { useValidationContext } from '../hooks/useValidationContext';
 import { selectToday } from '../store/clock/clockSlice';
-import { selectDefaultCurrency } from '../store/forms/selectDefaultCurrency';
 import { createWarranty, updateWarranty } from '../store/items/itemThunks';
+import { selectDefaultCurrency } from '../store/items/selectDefaultCurrency';
 import type { RootScreenProps } from '../types/navigation';
 
 export function WarrantyFormScreen({

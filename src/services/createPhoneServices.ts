@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { createDraftApi } from '../api/draftApi';
+import { createDraftApi } from '../api/createDraftApi';
 import { createRemoteStore } from '../api/createRemoteStore';
 import type { Services } from '../types/services';
 import { createAccountServices } from './account/createAccountServices';

@@ -18,7 +18,7 @@ export interface Links {
   onUrl(listener: (url: string) => void): Unsubscribe;
 }
 
-/** The ways into the app from other apps and the home screen. */
+/** The app's entry points from other apps and the home screen. */
 export interface ExtensionServices {
   shareIntake: ShareIntake;
   widget: Widget;

@@ -10,7 +10,7 @@ export type TabParamList = {
 };
 
 /** What a form starts from. With no source, it is empty. */
-export type FormSource =
+type FormSource =
   | { mode: 'edit'; itemId: string }
   /** `notes` are those of the form that the user switched from. */
   | { mode: 'review'; draft: AiDraft; notes?: string };

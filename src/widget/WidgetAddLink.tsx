@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { FlexWidget, type FlexWidgetStyle, SvgWidget } from 'react-native-android-widget';
+import { ADD_LINK } from '../constants/appLinks';
 import { type Colors, Spacing } from '../constants/theme';
-import { ADD_LINK } from '../domain/links/appLinks';
 import { toHexColor } from './toHexColor';
 import { WidgetText } from './WidgetText';
 

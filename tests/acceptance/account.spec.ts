@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { adminFirestore } from '../../dev/emulatorAdmin';
 import { getDeletionMarkerPath } from '../../src/domain/account/deletion';
-import { clickButton, deleteAccount, signOut, signUp } from '../support/accountActions';
-import { expect, signIn, test } from '../support/browserTest';
+import { deleteAccount, signOut, signUp } from '../support/browser/accountActions';
+import { expect, signIn, test } from '../support/browser/browserTest';
+import { clickButton } from '../support/browser/pageActions';
 import { buildWarranty } from '../support/builders';
 import { createTestUser } from '../support/testUser';
 

@@ -1,5 +1,5 @@
-import { expect, getRelativeDate, test } from '../support/browserTest';
-import { selectCalendarDay } from '../support/selectCalendarDay';
+import { expect, getRelativeDate, test } from '../support/browser/browserTest';
+import { selectCalendarDay } from '../support/browser/selectCalendarDay';
 
 test.beforeEach(async ({ page, openHome }) => {
   await openHome();

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { getI18n } from '../../src/i18n/getI18n';
-import { expect, test } from '../support/browserTest';
+import { expect, test } from '../support/browser/browserTest';
 
 const EMPTY_MESSAGE = 'Nothing yet — type something above.';
+const REMINDER_TEXT = 'change the water filter every 2 months';
 
 /** Submits the account's first free text, and accepts the consent sheet. */
 async function submitFirstText(page: Page, text: string, { t } = getI18n('en')) {
@@ -13,10 +14,16 @@ async function submitFirstText(page: Page, text: string, { t } = getI18n('en')) 
 
 test.beforeEach(({ openHome }) => openHome());
 
-test('a reminder draft that is cancelled saves nothing', async ({ page }) => {
-  await submitFirstText(page, 'change the water filter every 2 months');
+test('a sentence with an interval opens a repeating reminder draft', async ({ page }) => {
+  await submitFirstText(page, REMINDER_TEXT);
+
   await expect(page.getByRole('radio', { name: 'Repeating' })).toBeChecked();
   await expect(page.getByRole('textbox', { name: 'Repeat every' })).toHaveValue('60');
+});
+
+test('a reminder draft that is cancelled saves nothing', async ({ page }) => {
+  await submitFirstText(page, REMINDER_TEXT);
+  await page.getByRole('textbox', { name: 'Repeat every' }).waitFor();
 
   await page.getByRole('button', { name: 'Cancel' }).click();
   await expect(page.getByRole('heading', { name: EMPTY_MESSAGE })).toBeVisible();

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
-import { clickButton, fillTextbox } from '../support/accountActions';
-import { expect, getRelativeDate, test } from '../support/browserTest';
+import { expect, getRelativeDate, test } from '../support/browser/browserTest';
+import { getButtonByTitle } from '../support/browser/itemActions';
+import { clickButton, clickRadio, fillTextbox } from '../support/browser/pageActions';
 import { buildReminder } from '../support/builders';
-import { clickRadio, getButtonByTitle } from '../support/itemActions';
 
 const RED_TEXT_COLOR = 'rgb(200, 30, 67)';
 

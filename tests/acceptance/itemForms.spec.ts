@@ -1,7 +1,7 @@
-import { clickButton, fillTextbox } from '../support/accountActions';
-import { expect, getRelativeDate, test } from '../support/browserTest';
+import { expect, getRelativeDate, test } from '../support/browser/browserTest';
+import { getButtonByTitle, openNewForm, pickDate } from '../support/browser/itemActions';
+import { clickButton, clickRadio, fillTextbox } from '../support/browser/pageActions';
 import { buildReminder } from '../support/builders';
-import { clickRadio, getButtonByTitle, openNewForm, pickDate } from '../support/itemActions';
 
 test('a one-month warranty from 31 January 2024 expires on 29 February', async ({
   page,

@@ -1,5 +1,5 @@
 import { seedRecords } from '../../dev/seedRecords';
-import { expect, signIn, test } from '../support/browserTest';
+import { expect, signIn, test } from '../support/browser/browserTest';
 import { buildReminder } from '../support/builders';
 
 // The preview resolves its URL path with the same configuration as a navreme:// link.

@@ -1,5 +1,5 @@
 import type { Locator, Page } from '@playwright/test';
-import { expect, getRelativeDate, test } from '../support/browserTest';
+import { expect, getRelativeDate, test } from '../support/browser/browserTest';
 import { buildReminder } from '../support/builders';
 
 const YELLOW_TEXT_COLOR = 'rgb(133, 98, 0)';

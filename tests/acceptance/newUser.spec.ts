@@ -1,5 +1,6 @@
-import { clickButton, fillTextbox, signUp } from '../support/accountActions';
-import { expect, test } from '../support/browserTest';
+import { signUp } from '../support/browser/accountActions';
+import { expect, test } from '../support/browser/browserTest';
+import { clickButton, fillTextbox } from '../support/browser/pageActions';
 
 test('takes a new user from sign-up to the first Done', async ({ page, t }) => {
   async function submitText(text: string) {

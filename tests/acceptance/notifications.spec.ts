@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { deviceTimeZone } from '../../src/domain/dates/timeZone';
 import { getNextMorning } from '../../src/domain/notifications/morning';
-import { expect, getRelativeDate, test } from '../support/browserTest';
-import { buildDueReminder, buildExpiringWarranty } from '../support/notificationFixtures';
+import { expect, getRelativeDate, test } from '../support/browser/browserTest';
+import { buildDueReminder, buildExpiringWarranty } from '../support/builders';
 
 const PAST_DEBOUNCE_MS = 1000;
 /** The items are older than any morning, whatever the real date. */

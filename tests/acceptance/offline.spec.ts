@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { expect, getRelativeDate, signIn, test } from '../support/browserTest';
+import { expect, getRelativeDate, signIn, test } from '../support/browser/browserTest';
 import { buildReminder, buildWarranty } from '../support/builders';
 
 const items = [

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
-import { expect, test } from '../support/browserTest';
+import { expect, test } from '../support/browser/browserTest';
 import {
-  clickButton,
+  clickLastButton,
   fillNewWarranty,
   getReceiptCard,
   openWarranty,
-} from '../support/receiptActions';
+} from '../support/browser/receiptActions';
 
 /** A JPEG APP1 segment: big-endian TIFF with Orientation 6 and a GPS latitude of 44° 49′ N. */
 const EXIF_SEGMENT = Buffer.from(
@@ -37,19 +37,19 @@ function decodeDataUri(dataUri: string) {
 
 async function pickFromGallery(page: Page, mimeType: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent('filechooser');
-  await clickButton(page, 'Gallery');
+  await clickLastButton(page, 'Gallery');
   await (await fileChooser).setFiles({ name: 'receipt', mimeType, buffer });
 }
 
 async function takePhoto(page: Page) {
-  await clickButton(page, 'Camera');
-  await clickButton(page, 'Take photo');
-  await clickButton(page, 'Use photo');
+  await clickLastButton(page, 'Camera');
+  await clickLastButton(page, 'Take photo');
+  await clickLastButton(page, 'Use photo');
 }
 
 async function saveWarranty(page: Page) {
   await page.getByText('New photo').waitFor({ timeout: 60_000 });
-  await clickButton(page, 'Save');
+  await clickLastButton(page, 'Save');
   await page.getByText('Warranty saved').first().waitFor();
 }
 
@@ -119,7 +119,7 @@ test('shares a proof of purchase with the photo', async ({ page }) => {
   await openWarranty(page, 'Kettle');
 
   const download = page.waitForEvent('download');
-  await clickButton(page, 'Share proof of purchase');
+  await clickLastButton(page, 'Share proof of purchase');
 
   const html = await readFile(await (await download).path(), 'utf8');
   expect(html).toMatch(/<h1>Kettle<\/h1>.*src="data:image\/jpeg/s);

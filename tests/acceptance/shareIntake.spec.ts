@@ -1,6 +1,6 @@
+import { expect, signIn, test } from '../support/browser/browserTest';
+import { shareText } from '../support/browser/shareText';
 import { buildSettings } from '../support/builders';
-import { expect, signIn, test } from '../support/browserTest';
-import { shareText } from '../support/shareText';
 
 const SHARED_TEXT = 'change the water filter every 2 months';
 

@@ -1,14 +1,8 @@
 import { DEMO_ACCOUNT } from '../../dev/demoAccount';
 import { seedDemoAccount } from '../../dev/seedDemoAccount';
-import {
-  clickButton,
-  fillTextbox,
-  openSettings,
-  requestEmailLink,
-  signOut,
-  signUp,
-} from '../support/accountActions';
-import { expect, signIn, test } from '../support/browserTest';
+import { requestEmailLink, signOut, signUp } from '../support/browser/accountActions';
+import { expect, signIn, test } from '../support/browser/browserTest';
+import { clickButton, fillTextbox, openSettings } from '../support/browser/pageActions';
 
 test.beforeEach(({ page }) => page.goto('/'));
 

@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
 import { adminFirestore } from '../../dev/emulatorAdmin';
 import { getCollectionPath } from '../../src/domain/records/documents';
-import { expect, test } from '../support/browserTest';
+import { expect, test } from '../support/browser/browserTest';
+import { openTransferScreen, pickFile } from '../support/browser/transferActions';
 import { buildAccountRecords, readFixture } from '../support/transferFixtures';
-import { openTransferScreen, pickFile } from '../support/transferPages';
 
 async function downloadExport(page: Page, buttonName: string) {
   const download = page.waitForEvent('download');

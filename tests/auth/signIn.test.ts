@@ -4,8 +4,8 @@ import { adminAuth } from '../../dev/emulatorAdmin';
 import { createFakeIdentityProvider } from '../../dev/fakes/identityProvider';
 import { createAuthApi } from '../../src/api/createAuthApi';
 import { type IdentityProvider, PROVIDER_NAMES } from '../../src/types/account';
-import { fetchEmailedLink } from '../support/emailedLinks';
 import { createSignedOutClient, deleteClients } from '../support/emulatorClient';
+import { fetchEmailedLink } from '../support/fetchEmailedLink';
 import { createTestUser } from '../support/testUser';
 
 function createContext(provider?: IdentityProvider) {

@@ -1,14 +1,16 @@
 import times from 'lodash/times';
 import { savePushRegistration } from '../../functions/src/notifications/pushRegistrations';
 import { DAY_MS, HOUR_MS } from '../../src/domain/dates/durations';
-import { buildOneTimeReminder, buildSettings, NOW, TEST_USER_ID } from '../support/builders';
-import { createHourlyJobProject } from '../support/hourlyJobProject';
 import {
   buildDueReminder,
   buildExpiringWarranty,
-  getEventKind,
-  parseLocalTime,
-} from '../support/notificationFixtures';
+  buildOneTimeReminder,
+  buildSettings,
+  NOW,
+  TEST_USER_ID,
+} from '../support/builders';
+import { createHourlyJobProject } from '../support/hourlyJobProject';
+import { getEventKind, parseLocalTime } from '../support/notificationFixtures';
 
 jest.mock('firebase-functions/logger');
 

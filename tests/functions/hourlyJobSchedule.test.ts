@@ -1,14 +1,9 @@
 import range from 'lodash/range';
 import times from 'lodash/times';
 import { HOUR_MS } from '../../src/domain/dates/durations';
-import { TEST_USER_ID } from '../support/builders';
+import { buildDueReminder, TEST_USER_ID } from '../support/builders';
 import { createHourlyJobProject } from '../support/hourlyJobProject';
-import {
-  buildDueReminder,
-  formatLocalTime,
-  getEventKind,
-  parseLocalTime,
-} from '../support/notificationFixtures';
+import { formatLocalTime, getEventKind, parseLocalTime } from '../support/notificationFixtures';
 
 jest.mock('firebase-functions/logger');
 

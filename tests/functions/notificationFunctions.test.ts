@@ -1,13 +1,13 @@
 import { createNotificationFunctions } from '../../functions/src/notifications/notificationFunctions';
 import { deleteUserPushRegistrations } from '../../functions/src/notifications/pushRegistrations';
-import { createPushApi } from '../../src/api/pushApi';
+import { createPushApi } from '../../src/api/createPushApi';
+import { buildDueReminder } from '../support/builders';
 import {
   createSignedInClient,
   createSignedOutClient,
   deleteClients,
 } from '../support/emulatorClient';
 import { createHourlyJobProject } from '../support/hourlyJobProject';
-import { buildDueReminder } from '../support/notificationFixtures';
 import { createTestUser } from '../support/testUser';
 
 const DEVICE = { token: 'apns-token', platform: 'ios' };

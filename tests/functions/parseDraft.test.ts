@@ -1,5 +1,5 @@
 import { adminFirestore } from '../../dev/emulatorAdmin';
-import { createDraftApi } from '../../src/api/draftApi';
+import { createDraftApi } from '../../src/api/createDraftApi';
 import { MAX_DRAFTS_PER_MINUTE } from '../../src/domain/drafts/draft';
 import { DraftRateLimitError } from '../../src/domain/drafts/DraftRateLimitError';
 import { buildDraftRequest } from '../support/draftFixtures';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addDays } from '../../src/domain/dates/calendarDate';
 import { type Completion, completionSchema } from '../../src/domain/items/completion';
 import {
   type OneTimeReminder,
@@ -66,6 +67,16 @@ export function buildWarranty(overrides: Partial<Warranty> = {}): Warranty {
     notes: null,
   });
   return { ...defaults, ...overrides };
+}
+
+export function buildDueReminder(dueDate: string, overrides: Partial<RepeatingReminder> = {}) {
+  const { intervalDays = 30 } = overrides;
+  return buildReminder({ intervalDays, lastDoneAt: addDays(dueDate, -intervalDays), ...overrides });
+}
+
+export function buildExpiringWarranty(expiryDate: string, overrides: Partial<Warranty> = {}) {
+  const purchaseDate = addDays(expiryDate, -730);
+  return buildWarranty({ purchaseDate, lengthValue: 730, lengthUnit: 'days', ...overrides });
 }
 
 export function buildCompletion(

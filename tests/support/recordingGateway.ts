@@ -1,7 +1,7 @@
 import type { PushGateway, PushResult } from '../../functions/src/notifications/PushGateway';
 import type { AppNotification } from '../../src/domain/notifications/appNotification';
 
-export interface RecordingGateway extends PushGateway {
+interface RecordingGateway extends PushGateway {
   isReachable: boolean;
   /** A token without an entry is `sent`. */
   statusByToken: Record<string, PushResult['status']>;

@@ -2,18 +2,23 @@ import { addDays } from '../../src/domain/dates/calendarDate';
 import { deviceTimeZone } from '../../src/domain/dates/timeZone';
 import { getItemName, type Item } from '../../src/domain/items/item';
 import { type ItemSummary, summarizeItem } from '../../src/domain/items/status';
-import { buildOneTimeReminder, buildReminder, buildWarranty, NOW, TODAY } from './builders';
+import {
+  buildDueReminder,
+  buildExpiringWarranty,
+  buildOneTimeReminder,
+  NOW,
+  TODAY,
+} from './builders';
 
 export const STATUS_CONTEXT = { today: TODAY, timeZone: deviceTimeZone, urgentDays: 7 };
 
 /** Returns a 30-day reminder that has `daysLeft` on `TODAY`. */
-export function buildReminderDueIn(daysLeft: number, name: string) {
-  return buildReminder({ name, intervalDays: 30, lastDoneAt: addDays(TODAY, daysLeft - 30) });
+export function buildReminderDueIn(daysLeft: number, name = `due in ${daysLeft}`) {
+  return buildDueReminder(addDays(TODAY, daysLeft), { name });
 }
 
 export function buildWarrantyExpiringIn(daysLeft: number, product: string) {
-  const purchaseDate = addDays(TODAY, daysLeft - 730);
-  return buildWarranty({ product, purchaseDate, lengthValue: 730, lengthUnit: 'days' });
+  return buildExpiringWarranty(addDays(TODAY, daysLeft), { product });
 }
 
 /** Returns one item for each combination of type and status, named after it, in urgency order. */
@@ -30,8 +35,12 @@ export function buildItemsInEveryStatus() {
   ];
 }
 
+export function summarizeOnDate(item: Item, today = TODAY) {
+  return summarizeItem(item, { ...STATUS_CONTEXT, today });
+}
+
 export function summarizeItems(items: Item[]) {
-  return items.map(item => summarizeItem(item, STATUS_CONTEXT));
+  return items.map(item => summarizeOnDate(item));
 }
 
 export function getSummaryNames(summaries: ItemSummary[]) {

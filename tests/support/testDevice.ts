@@ -3,7 +3,7 @@ import type { DeviceLocale } from '../../src/domain/settings/settings';
 import type { Device } from '../../src/types/device';
 import { NOW } from './builders';
 
-export interface TestDevice extends Device {
+interface TestDevice extends Device {
   now: number;
   locale: DeviceLocale;
   emitForeground(): void;

@@ -8,7 +8,7 @@ import {
   type AppleAuthorization,
   deletionRequestSchema,
 } from '../../../src/domain/account/deletion';
-import { parseRequestData } from '../common/parseRequestData';
+import { parseRequestData } from '../parseRequestData';
 import type { ReceiptDependencies } from '../receipts/receiptFunctions';
 import { type AccountStores, removeAccount, removeOrphanedData } from './removeAccount';
 import { hasDeletionMarker, requireSignedInUser } from './requireActiveUser';
@@ -30,7 +30,7 @@ interface AccountFunctions {
 
 export function createAccountFunctions(
   { secrets = [], revokeAppleToken }: AccountDependencies,
-  { secrets: receiptSecrets = [], getBucket }: ReceiptDependencies,
+  { secrets: receiptSecrets, getBucket }: ReceiptDependencies,
 ): AccountFunctions {
   function getStores(): AccountStores {
     return { auth: getAuth(), firestore: getFirestore(), bucket: getBucket() };

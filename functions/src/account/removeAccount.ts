@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { type DeletionStatus, getDeletionMarkerPath } from '../../../src/domain/account/deletion';
+import { getDocumentPath } from '../../../src/domain/records/documents';
 import { deleteUserPushRegistrations } from '../notifications/pushRegistrations';
 import type { ReceiptBucket } from '../receipts/ReceiptBucket';
 import { removeUserReceipts } from '../receipts/removeReceipts';
@@ -28,7 +29,7 @@ async function removeAccountData(
   // Without a registration, the hourly job writes no new NotificationLog entry.
   await deleteUserPushRegistrations(firestore, userId);
   await Promise.all([
-    firestore.recursiveDelete(firestore.doc(`users/${userId}`)),
+    firestore.recursiveDelete(firestore.doc(getDocumentPath(userId, { type: 'user', id: userId }))),
     removeUserReceipts(bucket, userId),
   ]);
 }

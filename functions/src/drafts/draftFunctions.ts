@@ -13,7 +13,7 @@ import {
   MAX_DRAFTS_PER_MINUTE,
 } from '../../../src/domain/drafts/draft';
 import { requireActiveUser } from '../account/requireActiveUser';
-import { parseRequestData } from '../common/parseRequestData';
+import { parseRequestData } from '../parseRequestData';
 import type { DraftExtractor } from './DraftExtractor';
 import { readDraft } from './readDraft';
 

@@ -1,5 +1,5 @@
 import type { Firestore, Query } from 'firebase-admin/firestore';
-import { getCollectionPath } from '../../../src/domain/records/documents';
+import { getCollectionPath, getNotificationLogPath } from '../../../src/domain/records/documents';
 
 async function deleteMatches(query: Query): Promise<void> {
   const { docs } = await query.select().get();
@@ -14,7 +14,7 @@ export async function removeItemHistory(
   itemId: string,
 ): Promise<void> {
   const completions = firestore.collection(getCollectionPath(userId, 'completion'));
-  const notificationLog = firestore.collection(`users/${userId}/notificationLog`);
+  const notificationLog = firestore.collection(getNotificationLogPath(userId));
   await Promise.all([
     deleteMatches(completions.where('reminderId', '==', itemId)),
     deleteMatches(notificationLog.where('itemId', '==', itemId)),

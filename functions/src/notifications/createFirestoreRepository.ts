@@ -8,6 +8,7 @@ import {
 import get from 'lodash/get';
 import { getCycleKey } from '../../../src/domain/notifications/cycle';
 import type { NotificationEvent } from '../../../src/domain/notifications/notificationEvent';
+import { getNotificationLogPath } from '../../../src/domain/records/documents';
 import { findNearItems } from './findNearItems';
 import type { DueUser, NotificationRepository } from './NotificationRepository';
 import { deletePushRegistration, findPushDevices } from './pushRegistrations';
@@ -84,7 +85,7 @@ function createLogEntry(event: NotificationEvent, now: number): object {
 
 export function createFirestoreRepository(firestore: Firestore): NotificationRepository {
   const getLogReference = (userId: string, eventId: string): DocumentReference =>
-    firestore.doc(`users/${userId}/notificationLog/${eventId}`);
+    firestore.collection(getNotificationLogPath(userId)).doc(eventId);
   return {
     findDueUsers: now => findDueUsers(firestore, now),
     findDevices: userId => findPushDevices(firestore, userId),

@@ -1,14 +1,14 @@
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
+import { APPLICATION_ID } from '../../../src/constants/application';
 import type { AppNotification } from '../../../src/domain/notifications/appNotification';
 import type { PushDevice } from '../../../src/domain/notifications/pushDevice';
 import { hashText } from './hashText';
 import type { PushGateway, PushResult } from './PushGateway';
 
 const REQUEST_TIMEOUT_MS = 15_000;
-const IOS_BUNDLE_ID = 'app.navreme';
 const PLATFORM_CODES = { ios: 1, android: 2 } as const;
-/** The errors with which APNs and FCM reject a token for good. */
+/** The errors with which APNs and FCM reject a token permanently. */
 const INVALID_TOKEN_PATTERN =
   /BadDeviceToken|Unregistered|ExpiredToken|Requested entity was not found|not a valid FCM registration token/i;
 
@@ -29,7 +29,7 @@ function buildPlatformFields(notification: AppNotification, { platform }: PushDe
     return { android: { priority: 'high' } };
   }
   return {
-    topic: IOS_BUNDLE_ID,
+    topic: APPLICATION_ID,
     push_type: 'alert',
     title: notification.title,
     message: notification.body,

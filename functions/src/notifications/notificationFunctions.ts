@@ -7,7 +7,7 @@ import {
 } from 'firebase-functions/scheduler';
 import { pushDeviceSchema } from '../../../src/domain/notifications/pushDevice';
 import { requireActiveUser } from '../account/requireActiveUser';
-import { parseRequestData } from '../common/parseRequestData';
+import { parseRequestData } from '../parseRequestData';
 import { createFirestoreRepository } from './createFirestoreRepository';
 import type { PushGateway } from './PushGateway';
 import { deletePushRegistration, savePushRegistration } from './pushRegistrations';

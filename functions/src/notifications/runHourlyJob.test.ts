@@ -6,11 +6,11 @@ import { HOUR_MS } from '../../../src/domain/dates/durations';
 import { getIanaTimeZone } from '../../../src/domain/dates/ianaTimeZone';
 import { formatHour } from '../../../src/domain/dates/timeZone';
 import { createSettingsRecord } from '../../../src/domain/records/syncedRecord';
-import { buildSettings } from '../../../tests/support/builders';
 import {
   buildDueReminder,
   buildExpiringWarranty,
-} from '../../../tests/support/notificationFixtures';
+  buildSettings,
+} from '../../../tests/support/builders';
 import { createRecordingGateway } from '../../../tests/support/recordingGateway';
 import { runHourlyJob } from './runHourlyJob';
 

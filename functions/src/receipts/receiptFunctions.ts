@@ -16,7 +16,7 @@ import {
 } from '../../../src/domain/receipts/receiptKey';
 import type { SignedUpload, SignedUrl } from '../../../src/domain/receipts/signedUrl';
 import { requireActiveUser } from '../account/requireActiveUser';
-import { parseRequestData } from '../common/parseRequestData';
+import { parseRequestData } from '../parseRequestData';
 import type { ReceiptBucket } from './ReceiptBucket';
 import { removeItemReceipts, removeUnreferencedReceipt } from './removeReceipts';
 

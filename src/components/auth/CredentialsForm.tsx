@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import type { Credentials } from '../../domain/account/credentials';
-import { useAuthRequest } from '../../hooks/useAuthRequest';
 import { Button } from '../common';
 import { EmailField } from './EmailField';
 import { FailureBanner } from './FailureBanner';
 import { PasswordField } from './PasswordField';
+import { useAuthRequest } from './useAuthRequest';
 
 interface CredentialsFormProps {
   form: UseFormReturn<Credentials>;

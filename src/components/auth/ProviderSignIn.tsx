@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { useAuthRequest } from '../../hooks/useAuthRequest';
 import { useServices } from '../../hooks/useServices';
 import { PROVIDER_NAMES, type ProviderName } from '../../types/account';
 import { FailureBanner } from './FailureBanner';
 import { ProviderButton } from './ProviderButton';
+import { useAuthRequest } from './useAuthRequest';
 
 export function ProviderSignIn(): ReactNode {
   const { auth } = useServices();

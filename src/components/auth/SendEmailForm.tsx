@@ -1,11 +1,11 @@
 import { type NavigationProp, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
-import { useAuthRequest } from '../../hooks/useAuthRequest';
 import { sendAuthEmail } from '../../store/account/emailThunks';
 import type { EmailPurpose } from '../../types/account';
 import type { AuthStackParamList } from '../../types/authNavigation';
 import { EmailForm } from './EmailForm';
+import { useAuthRequest } from './useAuthRequest';
 
 interface SendEmailFormProps {
   purpose: EmailPurpose;

@@ -8,8 +8,8 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDate } from '../../i18n/formatDate';
-import { selectDayEntries } from '../../store/calendar/calendarSelectors';
 import { selectToday } from '../../store/clock/clockSlice';
+import { selectDayEntries } from '../../store/list/selectDayEntries';
 import { AppText, Touchable } from '../common';
 import { StatusDots } from './StatusDots';
 

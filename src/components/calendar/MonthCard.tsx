@@ -6,7 +6,7 @@ import { Calendar, type DateData } from 'react-native-calendars';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { Spacing } from '../../constants/theme';
 import { getDateInOffsetMonth, getMonthStart } from '../../domain/calendar/calendarMonth';
-import type { CalendarDate } from '../../domain/dates/calendarDate';
+import { type CalendarDate, FIRST_WEEKDAY_INDEX } from '../../domain/dates/calendarDate';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate } from '../../i18n/formatDate';
@@ -14,7 +14,6 @@ import { AppText, Card, IconButton } from '../common';
 import { DayCell } from './DayCell';
 import { WeekdayRow } from './WeekdayRow';
 
-const MONDAY = 1;
 const MIN_SWIPE_DISTANCE = 32;
 
 // The library reads its theme only on mount, so the theme holds no color of the app's.
@@ -68,7 +67,7 @@ export function MonthCard({ today, selectedDate, onSelect }: MonthCardProps): Re
           <Calendar
             key={monthStart}
             current={monthStart}
-            firstDay={MONDAY}
+            firstDay={FIRST_WEEKDAY_INDEX}
             hideExtraDays
             disableMonthChange
             markedDates={{ [selectedDate]: { selected: true } }}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getWarrantyCountdown } from '../../domain/countdown/warrantyCountdown';
 import type { ItemSummary } from '../../domain/items/status';
+import { getWarrantyCountdown } from '../../domain/items/warrantyCountdown';
 import { AppText, Icon } from '../common';
 
 const ICON_SIZE = 40;

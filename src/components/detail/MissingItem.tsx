@@ -10,7 +10,7 @@ import { LoadingBlocks } from './LoadingBlocks';
 
 const CARD_HEIGHTS = [148, 156, 64];
 
-/** Stands for an item that the store lacks: one that is still loading, failed to load or is gone. */
+/** The loading, error or not-found state of an item that is absent from the store. */
 export function MissingItem(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

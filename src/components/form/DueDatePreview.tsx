@@ -3,9 +3,9 @@ import { useWatch } from 'react-hook-form';
 import { previewDueDate } from '../../domain/forms/previewDueDate';
 import { createScheduleSchema } from '../../domain/forms/scheduleSchema';
 import type { Reminder } from '../../domain/items/reminder';
-import { useValidationContext } from '../../hooks/useValidationContext';
 import type { ReminderControlProps } from '../../types/forms';
 import { DatePreview } from './DatePreview';
+import { useValidationContext } from './useValidationContext';
 
 interface DueDatePreviewProps extends ReminderControlProps {
   /** The reminder that is being edited. */

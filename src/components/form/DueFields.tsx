@@ -3,12 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDefaultDueTime } from '../../domain/forms/scheduleValues';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useDefaultsContext } from '../../hooks/useDefaultsContext';
 import { selectToday } from '../../store/clock/clockSlice';
 import type { ReminderControlProps } from '../../types/forms';
 import { TimeField } from '../common';
 import { FormDateField } from './FormDateField';
 import { ScrollTarget } from './ScrollTarget';
+import { useDefaultsContext } from './useDefaultsContext';
 
 /** The date and time of a one-time reminder. The first date that is picked fills an empty time. */
 export function DueFields({ control }: ReminderControlProps): ReactNode {

@@ -6,9 +6,9 @@ import { Spacing } from '../../constants/theme';
 import type { CalendarUnit } from '../../domain/dates/calendarDate';
 import type { DurationValues } from '../../domain/forms/durationSchema';
 import { isBlank } from '../../domain/forms/fieldSchemas';
-import { type FormFieldProps, useFormField } from '../../hooks/useFormField';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { Field, Input, SegmentedControl } from '../common';
+import { type FormFieldProps, useFormField } from './useFormField';
 
 interface DurationFieldProps<Values extends FieldValues> extends FormFieldProps<
   Values,

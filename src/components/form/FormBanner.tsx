@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FormTarget } from '../../hooks/useFormExit';
 import { AppText, Banner } from '../common';
+import type { FormTarget } from './useFormExit';
 
 /** Says where the form's values came from, or that its item was deleted. */
 export function FormBanner({ type, source, isDeleted }: FormTarget): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-import { type FormFieldProps, useFormField } from '../../hooks/useFormField';
 import { DateField } from '../common';
 import { ScrollTarget } from './ScrollTarget';
+import { type FormFieldProps, useFormField } from './useFormField';
 
 interface FormDateFieldProps<Values extends FieldValues> extends FormFieldProps<
   Values,

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { isBlank } from '../../domain/forms/fieldSchemas';
-import { type FormFieldProps, useFormField } from '../../hooks/useFormField';
 import { TextField } from '../common';
 import type { InputProps } from '../common/Input';
+import { type FormFieldProps, useFormField } from './useFormField';
 
 interface FormTextFieldProps<Values extends FieldValues>
   extends FormFieldProps<Values, string>, InputProps {

@@ -6,9 +6,9 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { Spacing } from '../../constants/theme';
 import { FormLayoutContext } from '../../context/FormLayoutContext';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
-import type { FormTarget } from '../../hooks/useFormExit';
 import { Button, DiscardSheet, ScreenHeader, ScrollScreen } from '../common';
 import { FormBanner } from './FormBanner';
+import type { FormTarget } from './useFormExit';
 
 const TITLE_KEYS = {
   create: 'createTitle',

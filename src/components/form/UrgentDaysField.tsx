@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import type { FormFieldProps } from '../../hooks/useFormField';
 import { selectSettings } from '../../store/settings/settingsSelectors';
 import { FormTextField } from './FormTextField';
+import type { FormFieldProps } from './useFormField';
 
 /** The item's own urgent window. Left empty, the account's applies. */
 export function UrgentDaysField<Values extends FieldValues>({

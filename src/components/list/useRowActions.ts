@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isCompleted, type Item } from '../../domain/items/item';
-import { useMarkDone } from '../../hooks/useMarkDone';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useServices } from '../../hooks/useServices';
 import { reopenReminder } from '../../store/items/itemThunks';
 import { showToast } from '../common';
+import { useMarkDone } from '../reminder/useMarkDone';
 
 const DOUBLE_TAP_INTERVAL_MS = 500;
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReceiptDraft } from '../../hooks/useReceiptDraft';
-import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { IconButton } from '../common';
 import { ReceiptSummary } from './ReceiptSummary';
+import type { ReceiptDraft } from './useReceiptDraft';
+import { useReceiptFile } from './useReceiptFile';
 
 interface StoredReceiptProps {
   receiptKey: string;

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Warranty } from '../../domain/items/warranty';
-import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { ActionRow, Icon, RowGroup, Touchable } from '../common';
 import { ReceiptSummary } from './ReceiptSummary';
+import { useReceiptFile } from './useReceiptFile';
 
 interface ViewerLinkProps {
   itemId: string;

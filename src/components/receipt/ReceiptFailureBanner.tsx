@@ -2,10 +2,10 @@ import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
 import { MAX_RECEIPT_MEGABYTES } from '../../domain/receipts/limits';
-import type { ReceiptFailure } from '../../hooks/useReceiptDraft';
 import { useServices } from '../../hooks/useServices';
 import type { LabelledAction } from '../../types/labelledAction';
 import { Banner, showErrorToast } from '../common';
+import type { ReceiptFailure } from './useReceiptDraft';
 
 const SAVE_FAILURES: ReceiptFailure[] = ['offline', 'notConfigured', 'uploadFailed'];
 

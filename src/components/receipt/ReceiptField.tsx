@@ -5,7 +5,6 @@ import { Spacing } from '../../constants/theme';
 import type { FiscalPurchase } from '../../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import type { ReceiptDraft } from '../../hooks/useReceiptDraft';
 import { useServices } from '../../hooks/useServices';
 import { selectIsOnline } from '../../store/network/networkSlice';
 import { Banner, Button, Field } from '../common';
@@ -13,6 +12,7 @@ import { AttachedReceipt } from './AttachedReceipt';
 import { CameraModal } from './camera/CameraModal';
 import { FiscalPurchaseBanner } from './FiscalPurchaseBanner';
 import { ReceiptFailureBanner } from './ReceiptFailureBanner';
+import type { ReceiptDraft } from './useReceiptDraft';
 
 interface ReceiptFieldProps {
   draft: ReceiptDraft;

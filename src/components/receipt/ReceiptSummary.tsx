@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
-import type { ReceiptFile } from '../../hooks/useReceiptFile';
 import { AppText, Card, ProgressBar } from '../common';
 import { ReceiptThumbnail } from './ReceiptThumbnail';
+import type { ReceiptFile } from './useReceiptFile';
 
 interface ReceiptSummaryProps {
   file: ReceiptFile;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { type Colors, Spacing } from '../../constants/theme';
-import type { ReceiptFile } from '../../hooks/useReceiptFile';
 import { useStyles } from '../../hooks/useStyles';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from '../common';
 import { ReceiptImage } from './ReceiptImage';
+import type { ReceiptFile } from './useReceiptFile';
 
 interface ReceiptThumbnailProps {
   file: ReceiptFile;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useReceiptFile } from '../../hooks/useReceiptFile';
 import { useTheme } from '../../hooks/useTheme';
 import { ScrollableEmptyState } from './ScrollableEmptyState';
+import { useReceiptFile } from './useReceiptFile';
 import { ZoomableReceipt } from './ZoomableReceipt';
 
 interface ReceiptViewerProps {

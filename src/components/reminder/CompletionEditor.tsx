@@ -4,11 +4,11 @@ import { Keyboard } from 'react-native';
 import { createCompletionFormSchema } from '../../domain/forms/completionForm';
 import type { Completion } from '../../domain/items/completion';
 import { useSaveChange } from '../../hooks/useSaveChange';
-import { useSheetForm } from '../../hooks/useSheetForm';
 import { removeCompletion, updateCompletionNote } from '../../store/history/completionThunks';
 import type { AppThunk } from '../../store/types';
 import { Button, ConfirmSheet, DiscardSheet, showToast } from '../common';
 import { FormTextField } from '../form/FormTextField';
+import { useSheetForm } from '../form/useSheetForm';
 
 interface CompletionEditorProps {
   completion: Completion;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { useSignOut } from '../../hooks/useSignOut';
 import { selectPendingOpCount } from '../../store/records/recordsSlice';
+import { useSignOut } from '../auth/useSignOut';
 import { ActionRow, ConfirmSheet, RowGroup, Section } from '../common';
 
 export function AccountSection(): ReactNode {

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import type { ImportState } from '../../hooks/useImport';
 import { EmptyState } from '../common';
 import { ImportIntro } from './ImportIntro';
 import { ImportProgress } from './ImportProgress';
+import type { ImportState } from './useImport';
 
 interface ImportStepProps {
   state: Exclude<ImportState, { step: 'preview' }>;

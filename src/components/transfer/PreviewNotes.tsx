@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_ITEM_COUNT, MAX_WARRANTY_LENGTH } from '../../domain/items/limits';
 import type { ImportPlan } from '../../domain/transfer/planImport';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectDefaultCurrency } from '../../store/forms/selectDefaultCurrency';
+import { selectDefaultCurrency } from '../../store/items/selectDefaultCurrency';
 import { Banner } from '../common';
 
 interface PreviewNotesProps {

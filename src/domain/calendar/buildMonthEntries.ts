@@ -7,11 +7,10 @@ import {
   getLaterDate,
   parseCalendarDate,
 } from '../dates/calendarDate';
+import { DAYS_PER_WEEK } from '../dates/durations';
 import { type CalendarRule, getFirstOccurrenceFrom } from '../items/calendarRule';
 import { getScheduledDate } from '../items/dueDate';
 import type { ItemSummary, StatusContext } from '../items/status';
-
-const DAYS_PER_WEEK = 7;
 
 export interface CalendarEntry extends ItemSummary {
   /** Set for a repeat after the current cycle, which cannot be done or snoozed yet. */

@@ -9,6 +9,9 @@ export type CalendarUnit = 'days' | 'weeks' | 'months' | 'years';
 
 export const CALENDAR_DATE_FORMAT = 'YYYY-MM-DD';
 
+/** Monday in both languages; Sunday has the index 0. */
+export const FIRST_WEEKDAY_INDEX = 1;
+
 export const calendarDateSchema = z.iso.date();
 
 /** Returns `date` at midnight UTC, where every day has 24 hours. */

@@ -3,17 +3,10 @@ import {
   buildReminder,
   buildWarranty,
   NOW,
-  TODAY,
 } from '../../../tests/support/builders';
-import { addDays } from '../dates/calendarDate';
+import { buildReminderDueIn, summarizeOnDate } from '../../../tests/support/summaries';
 import { deviceTimeZone } from '../dates/timeZone';
-import { getCycleProgress, summarizeItem } from './status';
-
-const context = { today: TODAY, timeZone: deviceTimeZone, urgentDays: 7 };
-
-function buildReminderDueIn(daysLeft: number) {
-  return buildReminder({ intervalDays: 40, lastDoneAt: addDays(TODAY, daysLeft - 40) });
-}
+import { getCycleProgress } from './status';
 
 describe('summarizeItem', () => {
   it.each([
@@ -24,7 +17,7 @@ describe('summarizeItem', () => {
     [7, 'urgent', 'yellow'],
     [8, 'ok', 'neutral'],
   ])('with %i days left is %s and %s', (daysLeft, status, color) => {
-    expect(summarizeItem(buildReminderDueIn(daysLeft), context)).toMatchObject({
+    expect(summarizeOnDate(buildReminderDueIn(daysLeft))).toMatchObject({
       daysLeft,
       status,
       color,
@@ -34,11 +27,11 @@ describe('summarizeItem', () => {
   it('returns expired for an overdue warranty', () => {
     const warranty = buildWarranty({ purchaseDate: '2025-03-09' });
 
-    expect(summarizeItem(warranty, context)).toMatchObject({ status: 'expired', color: 'red' });
+    expect(summarizeOnDate(warranty)).toMatchObject({ status: 'expired', color: 'red' });
   });
 
   it('returns done for a completed one-time reminder', () => {
-    expect(summarizeItem(buildOneTimeReminder({ completedAt: NOW }), context).status).toBe('done');
+    expect(summarizeOnDate(buildOneTimeReminder({ completedAt: NOW })).status).toBe('done');
   });
 
   it.each([
@@ -47,22 +40,20 @@ describe('summarizeItem', () => {
   ])(
     "with the item's own window of %i days and %i days left is %s",
     (urgentDays, daysLeft, status) => {
-      expect(summarizeItem({ ...buildReminderDueIn(daysLeft), urgentDays }, context).status).toBe(
-        status,
-      );
+      expect(summarizeOnDate({ ...buildReminderDueIn(daysLeft), urgentDays }).status).toBe(status);
     },
   );
 
   it('counts the 23-hour day of a clock change as one day', () => {
     const reminder = buildReminder({ intervalDays: 7, lastDoneAt: '2027-03-22' });
 
-    expect(summarizeItem(reminder, { ...context, today: '2027-03-28' }).daysLeft).toBe(1);
+    expect(summarizeOnDate(reminder, '2027-03-28').daysLeft).toBe(1);
   });
 });
 
 it.each([
-  ['a reminder that was done today', buildReminderDueIn(40), 0],
-  ['a reminder with a quarter of its interval left', buildReminderDueIn(10), 0.75],
+  ['a reminder that was done today', buildReminderDueIn(30), 0],
+  ['a reminder with a fifth of its interval left', buildReminderDueIn(6), 0.8],
   ['an overdue reminder', buildReminderDueIn(-5), 1],
   [
     'a warranty at half of its length',
@@ -70,5 +61,5 @@ it.each([
     0.5,
   ],
 ])('computes the cycle progress of %s', (_name, item, expected) => {
-  expect(getCycleProgress(summarizeItem(item, context), deviceTimeZone)).toBe(expected);
+  expect(getCycleProgress(summarizeOnDate(item), deviceTimeZone)).toBe(expected);
 });

@@ -4,7 +4,7 @@ import type { TimeZone } from '../dates/timeZone';
 import { getDueDate, getScheduledDate } from './dueDate';
 import { isCompleted, type Item } from './item';
 
-export type ItemStatus = 'overdue' | 'expired' | 'urgent' | 'ok' | 'done';
+type ItemStatus = 'overdue' | 'expired' | 'urgent' | 'ok' | 'done';
 export type StatusColor = 'red' | 'orange' | 'yellow' | 'neutral' | 'green';
 
 const MAX_ORANGE_DAYS_LEFT = 2;
@@ -29,7 +29,7 @@ export function getUrgentDays(item: Item, defaultUrgentDays: number): number {
   return item.urgentDays ?? defaultUrgentDays;
 }
 
-export function getStatus(item: Item, daysLeft: number, defaultUrgentDays: number): ItemStatus {
+function getStatus(item: Item, daysLeft: number, defaultUrgentDays: number): ItemStatus {
   if (isCompleted(item)) {
     return 'done';
   }
@@ -39,7 +39,7 @@ export function getStatus(item: Item, daysLeft: number, defaultUrgentDays: numbe
   return daysLeft <= getUrgentDays(item, defaultUrgentDays) ? 'urgent' : 'ok';
 }
 
-export function getStatusColor(status: ItemStatus, daysLeft: number): StatusColor {
+function getStatusColor(status: ItemStatus, daysLeft: number): StatusColor {
   switch (status) {
     case 'overdue':
     case 'expired':
@@ -53,11 +53,29 @@ export function getStatusColor(status: ItemStatus, daysLeft: number): StatusColo
   }
 }
 
+function createSummary(
+  item: Item,
+  dueDate: CalendarDate,
+  daysLeft: number,
+  defaultUrgentDays: number,
+): ItemSummary {
+  const status = getStatus(item, daysLeft, defaultUrgentDays);
+  return { item, dueDate, daysLeft, status, color: getStatusColor(status, daysLeft) };
+}
+
 export function summarizeItem(item: Item, context: StatusContext): ItemSummary {
   const dueDate = getDueDate(item, context.timeZone);
-  const daysLeft = countDaysBetween(context.today, dueDate);
-  const status = getStatus(item, daysLeft, context.urgentDays);
-  return { item, dueDate, daysLeft, status, color: getStatusColor(status, daysLeft) };
+  return createSummary(item, dueDate, countDaysBetween(context.today, dueDate), context.urgentDays);
+}
+
+/** Returns `summary` as it will be `dayCount` days later. */
+export function advanceSummary(
+  summary: ItemSummary,
+  dayCount: number,
+  defaultUrgentDays: number,
+): ItemSummary {
+  const { item, dueDate, daysLeft } = summary;
+  return createSummary(item, dueDate, daysLeft - dayCount, defaultUrgentDays);
 }
 
 function getCycleStartDate(item: Item, timeZone: TimeZone): CalendarDate {

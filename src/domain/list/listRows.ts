@@ -1,6 +1,6 @@
 import sortedLastIndexBy from 'lodash/sortedLastIndexBy';
-import { isLongExpired } from '../countdown/warrantyCountdown';
 import type { ItemSummary } from '../items/status';
+import { isLongExpired } from '../items/warrantyCountdown';
 
 const SECTION_IDS = ['overdue', 'upcoming', 'later', 'expired'] as const;
 

@@ -1,9 +1,9 @@
 import sortedIndexBy from 'lodash/sortedIndexBy';
-import { isLongExpired } from '../countdown/warrantyCountdown';
 import type { TimeZone } from '../dates/timeZone';
 import { getDueTimestamp } from '../items/dueDate';
 import { getItemName, type Item } from '../items/item';
 import type { ItemSummary } from '../items/status';
+import { isLongExpired } from '../items/warrantyCountdown';
 
 export const SORT_ORDERS = ['urgency', 'name', 'dateAdded'] as const;
 

@@ -14,7 +14,7 @@ export interface ItemEvent {
   summary: ItemSummary;
 }
 
-export interface OverdueSummaryEvent {
+interface OverdueSummaryEvent {
   kind: 'overdueSummary';
   /** `{date}_overdueSummary` */
   id: string;

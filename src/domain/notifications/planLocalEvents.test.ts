@@ -3,13 +3,16 @@ import fc from 'fast-check';
 import range from 'lodash/range';
 import times from 'lodash/times';
 import uniqBy from 'lodash/uniqBy';
-import { buildOneTimeReminder, buildSettings, NOW, TODAY } from '../../../tests/support/builders';
 import {
   buildDueReminder,
   buildExpiringWarranty,
-  formatLocalTime,
-  summarizeOnDate,
-} from '../../../tests/support/notificationFixtures';
+  buildOneTimeReminder,
+  buildSettings,
+  NOW,
+  TODAY,
+} from '../../../tests/support/builders';
+import { formatLocalTime } from '../../../tests/support/notificationFixtures';
+import { summarizeOnDate } from '../../../tests/support/summaries';
 import { addDays } from '../dates/calendarDate';
 import { deviceTimeZone as timeZone } from '../dates/timeZone';
 import { createSnooze } from '../items/dueDate';

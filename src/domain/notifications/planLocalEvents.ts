@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { addDays, countDaysBetween } from '../dates/calendarDate';
 import { getDueTimestamp } from '../items/dueDate';
-import { getStatus, getStatusColor, getUrgentDays, type ItemSummary } from '../items/status';
+import { advanceSummary, getUrgentDays, type ItemSummary } from '../items/status';
 import type { RecordsById } from '../records/syncedRecord';
 import type { Settings } from '../settings/settings';
 import { createCycle, getCycleStatus } from './cycle';
@@ -14,19 +14,12 @@ import type { NotificationContext } from './stage';
 /** Android keeps 50 pending triggers and iOS 64. */
 const MAX_TRIGGER_COUNT = 50;
 
-export interface PlanContext extends NotificationContext {
+interface PlanContext extends NotificationContext {
   now: number;
   log: MorningLog;
   /** When true, the server sends the morning events of the cycles in `serverRecords`. */
   isPushRegistered: boolean;
   serverRecords: RecordsById;
-}
-
-/** Returns `summary` as it will be `dayCount` days later. */
-function advanceSummary(summary: ItemSummary, dayCount: number, settings: Settings): ItemSummary {
-  const daysLeft = summary.daysLeft - dayCount;
-  const status = getStatus(summary.item, daysLeft, settings.urgentDays);
-  return { ...summary, daysLeft, status, color: getStatusColor(status, daysLeft) };
 }
 
 /** Returns the first day after `dayIndex` that can have a new event. Today has index 0. */
@@ -68,7 +61,7 @@ function planMorningEvents(summaries: ItemSummary[], context: PlanContext): Noti
       .filter(
         ({ item, daysLeft }) => daysLeft - dayIndex <= getUrgentDays(item, settings.urgentDays),
       )
-      .map(summary => advanceSummary(summary, dayIndex, settings));
+      .map(summary => advanceSummary(summary, dayIndex, settings.urgentDays));
     for (const event of getMorningEvents(nearSummaries, morning, context)) {
       if (!eventsById.has(event.id) && !hasEventFired(log, event.id, now)) {
         eventsById.set(event.id, event);
@@ -111,7 +104,11 @@ function planExactTimeEvents(
     .filter(({ fireAt }) => fireAt > now)
     .slice(0, MAX_TRIGGER_COUNT)
     .map(({ summary, fireAt }) =>
-      createItemEvent(advanceSummary(summary, summary.daysLeft, settings), 'exactTime', fireAt),
+      createItemEvent(
+        advanceSummary(summary, summary.daysLeft, settings.urgentDays),
+        'exactTime',
+        fireAt,
+      ),
     );
 }
 

@@ -1,16 +1,14 @@
 import {
+  buildDueReminder,
+  buildExpiringWarranty,
   buildOneTimeReminder,
   buildReminder,
   buildSettings,
   NOW,
   TODAY,
 } from '../../../tests/support/builders';
-import {
-  buildDueReminder,
-  buildExpiringWarranty,
-  parseLocalTime,
-  summarizeOnDate,
-} from '../../../tests/support/notificationFixtures';
+import { parseLocalTime } from '../../../tests/support/notificationFixtures';
+import { summarizeOnDate } from '../../../tests/support/summaries';
 import { addDays } from '../dates/calendarDate';
 import { deviceTimeZone } from '../dates/timeZone';
 import { createSnooze } from '../items/dueDate';

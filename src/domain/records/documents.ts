@@ -18,6 +18,10 @@ export function getDocumentPath(userId: string, { type, id }: RecordKey): string
   return `${getCollectionPath(userId, type)}/${id}`;
 }
 
+export function getNotificationLogPath(userId: string): string {
+  return `users/${userId}/notificationLog`;
+}
+
 /**
  * Returns the Firestore document of `record`: the record plus the fields that serve only queries,
  * which the record's schema strips again. `serverTime` is the SDK's server timestamp sentinel.

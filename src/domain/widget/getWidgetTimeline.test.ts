@@ -1,22 +1,18 @@
 import { buildItems } from '../../../scripts/benchmark/buildItems';
+import { buildOneTimeReminder, buildWarranty, NOW, TODAY } from '../../../tests/support/builders';
 import {
-  buildOneTimeReminder,
-  buildReminder,
-  buildWarranty,
-  NOW,
-  TODAY,
-} from '../../../tests/support/builders';
+  buildReminderDueIn,
+  STATUS_CONTEXT,
+  summarizeOnDate,
+} from '../../../tests/support/summaries';
 import { addDays } from '../dates/calendarDate';
 import { deviceTimeZone } from '../dates/timeZone';
 import { getItemName } from '../items/item';
-import { summarizeItem } from '../items/status';
 import { isInactive, sortSummaries } from '../list/sortSummaries';
 import { getWidgetTimeline } from './getWidgetTimeline';
 
 const CONTEXT = {
-  today: TODAY,
-  timeZone: deviceTimeZone,
-  urgentDays: 7,
+  ...STATUS_CONTEXT,
   addLabel: 'add',
   emptyMessage: 'empty',
   outdatedMessage: 'outdated',
@@ -24,7 +20,7 @@ const CONTEXT = {
 };
 
 function getSortedSummaries(items, today) {
-  const summaries = items.map(item => summarizeItem(item, { ...CONTEXT, today }));
+  const summaries = items.map(item => summarizeOnDate(item, today));
   return sortSummaries(summaries, 'urgency', deviceTimeZone);
 }
 
@@ -32,17 +28,9 @@ function getTimeline(items) {
   return getWidgetTimeline(getSortedSummaries(items, TODAY), CONTEXT);
 }
 
-function buildReminderDueIn(dayCount) {
-  return buildReminder({
-    id: `id-${dayCount}`,
-    name: `due in ${dayCount}`,
-    intervalDays: dayCount,
-  });
-}
-
 describe('getWidgetTimeline', () => {
   it('returns the link, name, status label and color of an item', () => {
-    const [entry] = getTimeline([buildReminderDueIn(5)]);
+    const [entry] = getTimeline([{ ...buildReminderDueIn(5), id: 'id-5' }]);
 
     expect(entry).toEqual({
       startsAt: Date.parse('2027-03-10T00:00:00+01:00'),
@@ -55,7 +43,7 @@ describe('getWidgetTimeline', () => {
   });
 
   it('returns only the three most urgent items', () => {
-    const [entry] = getTimeline([40, 2, 9, 1].map(buildReminderDueIn));
+    const [entry] = getTimeline([40, 2, 9, 1].map(daysLeft => buildReminderDueIn(daysLeft)));
 
     expect(entry.rows.map(row => row.name)).toEqual(['due in 1', 'due in 2', 'due in 9']);
   });

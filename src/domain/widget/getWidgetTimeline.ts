@@ -1,15 +1,15 @@
 import range from 'lodash/range';
+import { getItemLink } from '../../constants/appLinks';
 import { addDays } from '../dates/calendarDate';
 import { getItemName } from '../items/item';
-import { getStatus, getStatusColor, type ItemSummary, type StatusContext } from '../items/status';
-import { getItemLink } from '../links/appLinks';
+import { advanceSummary, type ItemSummary, type StatusContext } from '../items/status';
 import { isInactive } from '../list/sortSummaries';
 import { MAX_WIDGET_ROW_COUNT, type WidgetEntry, type WidgetTimeline } from './widgetEntry';
 
 /** The number of days for which the iOS widget stays correct without the app being opened. */
 const TIMELINE_DAY_COUNT = 60;
 
-export interface WidgetContext extends StatusContext {
+interface WidgetContext extends StatusContext {
   addLabel: string;
   emptyMessage: string;
   outdatedMessage: string;
@@ -23,10 +23,8 @@ function getMostUrgentSummaries(
   urgentDays: number,
 ): ItemSummary[] {
   const summaries: ItemSummary[] = [];
-  for (const { item, dueDate, daysLeft: daysLeftToday } of sortedSummaries) {
-    const daysLeft = daysLeftToday - dayOffset;
-    const status = getStatus(item, daysLeft, urgentDays);
-    const summary = { item, dueDate, daysLeft, status, color: getStatusColor(status, daysLeft) };
+  for (const currentSummary of sortedSummaries) {
+    const summary = advanceSummary(currentSummary, dayOffset, urgentDays);
     if (!isInactive(summary)) {
       summaries.push(summary);
     }

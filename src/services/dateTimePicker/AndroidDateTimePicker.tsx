@@ -1,9 +1,8 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FIRST_WEEKDAY_INDEX } from '../../domain/dates/calendarDate';
 import type { DateTimePickerProps } from '../../types/dateTimePicker';
-
-const MONDAY = 1;
 
 /** Opens the dialog once. The library's component would reset the selection on each render. */
 export function AndroidDateTimePicker(props: DateTimePickerProps): null {
@@ -17,7 +16,7 @@ export function AndroidDateTimePicker(props: DateTimePickerProps): null {
       minimumDate,
       maximumDate,
       is24Hour: true,
-      firstDayOfWeek: MONDAY,
+      firstDayOfWeek: FIRST_WEEKDAY_INDEX,
       positiveButton: { label: t('common.confirm') },
       negativeButton: { label: t('common.cancel') },
       onValueChange: (_event, value) => onConfirm(value),

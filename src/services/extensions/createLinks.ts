@@ -1,5 +1,5 @@
 import { Linking } from 'react-native';
-import { APP_LINK_PREFIX } from '../../domain/links/appLinks';
+import { APP_LINK_PREFIX } from '../../constants/appLinks';
 import type { Links } from '../../types/extensions';
 import { createBufferedEvent } from '../createBufferedEvent';
 

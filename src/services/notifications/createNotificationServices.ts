@@ -1,5 +1,5 @@
+import { createPushApi } from '../../api/createPushApi';
 import type { FirebaseClient } from '../../api/firebaseClient';
-import { createPushApi } from '../../api/pushApi';
 import type { NotificationServices } from '../../types/notifications';
 import { createPushService } from './createPushService';
 import { localNotifications } from './localNotifications';

@@ -7,7 +7,7 @@ import {
 import { defineTask } from 'expo-task-manager';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
-import type { PushApi } from '../../api/pushApi';
+import type { PushApi } from '../../api/createPushApi';
 import { type PushDevice, pushDeviceSchema } from '../../domain/notifications/pushDevice';
 import type { PushListener, PushService } from '../../types/notifications';
 import { parseNotificationData } from './parseNotificationData';

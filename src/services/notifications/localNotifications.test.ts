@@ -5,12 +5,13 @@ import notifee, {
 } from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
-import { NOW, TODAY } from '../../../tests/support/builders';
 import {
   buildDueReminder,
   buildExpiringWarranty,
-  buildNotification,
-} from '../../../tests/support/notificationFixtures';
+  NOW,
+  TODAY,
+} from '../../../tests/support/builders';
+import { buildNotification } from '../../../tests/support/notificationFixtures';
 import { HOUR_MS } from '../../domain/dates/durations';
 import { localNotifications } from './localNotifications';
 

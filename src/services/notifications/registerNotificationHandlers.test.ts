@@ -1,7 +1,7 @@
 import notifee, { EventType } from '@notifee/react-native';
-import { TODAY } from '../../../tests/support/builders';
+import { buildDueReminder, TODAY } from '../../../tests/support/builders';
 import { createTestPhone, createTestStore } from '../../../tests/support/createTestStore';
-import { buildDueReminder, buildNotification } from '../../../tests/support/notificationFixtures';
+import { buildNotification } from '../../../tests/support/notificationFixtures';
 import { getShownDueDate } from '../../../tests/support/testPhones';
 import { localNotifications } from './localNotifications';
 import { buildNotifeeNotification } from './notifeeContent';

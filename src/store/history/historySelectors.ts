@@ -10,7 +10,7 @@ import {
 import type { RootState } from '../types';
 import { type HistoryRequest, selectHistoryRequests } from './historySlice';
 
-export interface History {
+interface History {
   /** Newest first. Cached and pending completions are present in every status. */
   completions: Completion[];
   status: HistoryRequest['status'];

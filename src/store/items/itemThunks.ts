@@ -117,7 +117,7 @@ export function snoozeReminder(
   });
 }
 
-/** Deletes the item for good. The server then removes its history, log and receipt. */
+/** Deletes the item permanently. The server then removes its history, log and receipt. */
 export function deleteItem(id: string): AppThunk<Promise<void>> {
   return enqueueOps(({ state, now }) => {
     const item = selectItemById(state, id);

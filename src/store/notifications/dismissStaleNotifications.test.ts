@@ -1,6 +1,6 @@
-import { buildSettings } from '../../../tests/support/builders';
+import { buildDueReminder, buildSettings } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/createTestStore';
-import { buildDueReminder, parseLocalTime } from '../../../tests/support/notificationFixtures';
+import { parseLocalTime } from '../../../tests/support/notificationFixtures';
 import { advanceClock } from '../../../tests/support/notificationPhone';
 import { reconcileNotifications } from './reconcileNotifications';
 

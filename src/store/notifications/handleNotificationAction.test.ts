@@ -1,7 +1,7 @@
-import { buildReminder, NOW, TODAY } from '../../../tests/support/builders';
+import { buildDueReminder, buildReminder, NOW, TODAY } from '../../../tests/support/builders';
 import { createTestPhone, createTestStore } from '../../../tests/support/createTestStore';
 import { createMemoryStorage } from '../../../tests/support/memoryStorage';
-import { buildDueReminder, buildNotification } from '../../../tests/support/notificationFixtures';
+import { buildNotification } from '../../../tests/support/notificationFixtures';
 import {
   flushMicrotasks,
   getLiveRecords,

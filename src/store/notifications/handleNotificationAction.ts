@@ -72,7 +72,7 @@ export function handleNotificationAction(
     // The process can stop before the listeners' debounce has elapsed.
     await Promise.all([dispatch(reconcileNotifications()), dispatch(updateWidget())]);
     await pTimeout(dispatch(flushPendingOps()), { milliseconds: FLUSH_TIMEOUT_MS, message: false });
-    // Once the op is sent, the server pushes the new cycle and its triggers must go.
+    // Once the op is sent, the server pushes the new cycle and its triggers are cancelled.
     await dispatch(reconcileNotifications());
   };
 }

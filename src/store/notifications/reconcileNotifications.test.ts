@@ -1,12 +1,14 @@
 import times from 'lodash/times';
-import { buildOneTimeReminder, buildSettings, NOW, TODAY } from '../../../tests/support/builders';
-import { createTestStore } from '../../../tests/support/createTestStore';
 import {
   buildDueReminder,
   buildExpiringWarranty,
-  getEventKind,
-  parseLocalTime,
-} from '../../../tests/support/notificationFixtures';
+  buildOneTimeReminder,
+  buildSettings,
+  NOW,
+  TODAY,
+} from '../../../tests/support/builders';
+import { createTestStore } from '../../../tests/support/createTestStore';
+import { getEventKind, parseLocalTime } from '../../../tests/support/notificationFixtures';
 import {
   advanceClock,
   getReconciledTriggers,
@@ -220,7 +222,7 @@ describe('a stage', () => {
 });
 
 describe('a displayed notification', () => {
-  it("is dismissed, and its cycle's triggers are gone, after Done on another phone", async () => {
+  it("is dismissed, and its cycle's triggers are cancelled, after Done on another phone", async () => {
     const { phoneA, phoneB } = await createTwoPhones({ items: [reminder] });
     await advanceClock(phoneA, '2027-03-21 09:00');
     phoneB.setNow(phoneA.services.device.now);

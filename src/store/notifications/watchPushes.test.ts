@@ -1,7 +1,7 @@
 import { createFakePush } from '../../../dev/fakes/push';
-import { TODAY } from '../../../tests/support/builders';
+import { buildDueReminder, TODAY } from '../../../tests/support/builders';
 import { createTestPhone, createTestStore } from '../../../tests/support/createTestStore';
-import { buildDueReminder, buildNotification } from '../../../tests/support/notificationFixtures';
+import { buildNotification } from '../../../tests/support/notificationFixtures';
 import { flushMicrotasks, getShownItem } from '../../../tests/support/testPhones';
 import { markDone } from '../history/completionThunks';
 import { endSession, restoreSession } from '../session/sessionThunks';

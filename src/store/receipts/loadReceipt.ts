@@ -2,8 +2,8 @@ import { matchReceiptError, ReceiptError } from '../../domain/receipts/ReceiptEr
 import { selectIsOnline } from '../network/networkSlice';
 import type { AppThunk } from '../types';
 import { addToReceiptIndex } from './receiptIndex';
-import { selectIsReceiptReferenced } from './receiptSelectors';
 import { receiptFileLoaded } from './receiptSlice';
+import { selectIsReceiptReferenced } from './selectIsReceiptReferenced';
 
 function downloadReceipt(key: string): AppThunk<Promise<string>> {
   return async (_dispatch, getState, { receiptFiles, receiptStore, storage }) => {

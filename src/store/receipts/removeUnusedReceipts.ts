@@ -3,8 +3,8 @@ import { selectUserId } from '../session/sessionSlice';
 import { selectHasReceivedItems } from '../sync/syncSlice';
 import type { AppThunk } from '../types';
 import { readReceiptIndex, removeFromReceiptIndex } from './receiptIndex';
-import { selectIsReceiptReferenced } from './receiptSelectors';
 import { selectIsSavingReceipt } from './receiptSlice';
+import { selectIsReceiptReferenced } from './selectIsReceiptReferenced';
 
 function removeReceipt(key: string): AppThunk<Promise<void>> {
   return async (_dispatch, getState, { receiptFiles, receiptStore, storage }) => {

@@ -3,8 +3,8 @@ import omit from 'lodash/omit';
 import Papa from 'papaparse';
 import { buildSettings, buildWarranty, TEST_USER_ID } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/createTestStore';
-import { exportText, importText } from '../../../tests/support/transferActions';
 import { buildAccountRecords } from '../../../tests/support/transferFixtures';
+import { exportText, importText } from '../../../tests/support/transferPhone';
 import { fetchAllCompletions } from '../history/historyThunks';
 import { selectItems } from '../items/itemSelectors';
 

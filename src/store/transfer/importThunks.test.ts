@@ -2,15 +2,15 @@ import times from 'lodash/times';
 import { buildWarranty } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/createTestStore';
 import { buildDocument } from '../../../tests/support/services/transferServices';
-import { exportText, importText } from '../../../tests/support/transferActions';
 import {
   buildAccountRecords,
   buildSpreadsheet,
   readFixture,
 } from '../../../tests/support/transferFixtures';
+import { exportText, importText } from '../../../tests/support/transferPhone';
 import { getItemName } from '../../domain/items/item';
 import { MAX_ITEM_COUNT } from '../../domain/items/limits';
-import { MAX_IMPORT_BYTE_COUNT } from '../../domain/transfer/limits';
+import { MAX_IMPORT_BYTES } from '../../domain/transfer/limits';
 import { fetchAllCompletions } from '../history/historyThunks';
 import { selectItems } from '../items/itemSelectors';
 import { deleteItem, updateWarranty } from '../items/itemThunks';
@@ -23,7 +23,7 @@ function getNames(store) {
 describe('readDocument', () => {
   it('refuses a file over the limit without reading it', async () => {
     const readBytes = jest.fn();
-    const document = { ...buildDocument(''), byteCount: MAX_IMPORT_BYTE_COUNT + 1, readBytes };
+    const document = { ...buildDocument(''), byteCount: MAX_IMPORT_BYTES + 1, readBytes };
 
     await expect(readDocument(document)).rejects.toMatchObject({ failure: { code: 'tooLarge' } });
     expect(readBytes).not.toHaveBeenCalled();

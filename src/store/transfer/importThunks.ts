@@ -1,14 +1,14 @@
 import { deviceTimeZone } from '../../domain/dates/timeZone';
 import { ImportError } from '../../domain/transfer/ImportError';
-import { MAX_IMPORT_BYTE_COUNT, MAX_IMPORT_MEGABYTES } from '../../domain/transfer/limits';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_MEGABYTES } from '../../domain/transfer/limits';
 import type { Notation } from '../../domain/transfer/parsedFile';
 import { decodeFile, parseFile } from '../../domain/transfer/parseFile';
 import { type ImportPlan, planImport } from '../../domain/transfer/planImport';
 import type { PickedDocument } from '../../types/transfer';
 import { selectToday } from '../clock/clockSlice';
-import { selectDefaultCurrency } from '../forms/selectDefaultCurrency';
 import { importRecords } from '../items/importRecords';
 import { selectItems } from '../items/itemSelectors';
+import { selectDefaultCurrency } from '../items/selectDefaultCurrency';
 import type { ProgressListener } from '../records/enqueueOps';
 import { selectRecordById } from '../records/recordsSlice';
 import { selectUserId } from '../session/sessionSlice';
@@ -17,7 +17,7 @@ import type { AppThunk } from '../types';
 /** Returns the text of `document` and removes its copy. A file over the limit is never read. */
 export async function readDocument(document: PickedDocument): Promise<string> {
   try {
-    if (document.byteCount > MAX_IMPORT_BYTE_COUNT) {
+    if (document.byteCount > MAX_IMPORT_BYTES) {
       throw new ImportError({ code: 'tooLarge', limit: MAX_IMPORT_MEGABYTES });
     }
     return decodeFile(await document.readBytes());

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FiscalPurchase } from '../../../domain/receipts/decodeFiscalQrCode';
-import { useCameraStatus } from '../../../hooks/useCameraStatus';
-import { useFiscalScanner } from '../../../hooks/useFiscalScanner';
 import { useServices } from '../../../hooks/useServices';
 import { ScrollableEmptyState } from '../ScrollableEmptyState';
 import { CaptureStep } from './CaptureStep';
 import { ReviewStep } from './ReviewStep';
+import { useCameraStatus } from './useCameraStatus';
+import { useFiscalScanner } from './useFiscalScanner';
 
 export interface CameraContentProps {
   /** The receiver must remove the temporary file `uri`. */

@@ -9,7 +9,7 @@ interface CameraLayoutProps {
   children: ReactNode;
 }
 
-/** Gives the live picture and the captured photo the same position. */
+/** Gives the viewfinder and the captured photo the same position. */
 export function CameraLayout({ picture, message, children }: CameraLayoutProps): ReactNode {
   return (
     <>

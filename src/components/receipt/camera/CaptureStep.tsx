@@ -18,7 +18,7 @@ interface CaptureStepProps {
   onCapture: (uri: string) => void;
 }
 
-/** The live picture with its shutter and torch. */
+/** The viewfinder with its shutter and torch. */
 export function CaptureStep({
   hasTorch,
   purchase,

@@ -6,15 +6,13 @@ import {
   countDaysBetween,
   countUnitsBetween,
 } from '../../dates/calendarDate';
+import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../../dates/durations';
 import { getExpiryDate, isValidWarrantyLength, type WarrantyLength } from '../../items/warranty';
 import { foldText } from '../../text/foldText';
 import type { ImportContext } from '../parsedFile';
 import { type Cell, type Cells, RowError } from './cells';
 import { readDate } from './dateCells';
 import { DURATION_UNITS, parseDuration, parseUnit } from './durationCells';
-
-const MONTHS_PER_YEAR = 12;
-const DAYS_PER_WEEK = 7;
 
 /** Spreadsheet formulas often end a warranty a day early, or count 365 days a year. */
 const EXPIRY_TOLERANCE_DAYS = 3;

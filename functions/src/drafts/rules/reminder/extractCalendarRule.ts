@@ -1,4 +1,5 @@
 import { type CalendarDate, parseCalendarDate } from '../../../../../src/domain/dates/calendarDate';
+import { DAYS_PER_WEEK } from '../../../../../src/domain/dates/durations';
 import type { CalendarRule } from '../../../../../src/domain/items/calendarRule';
 import { type DateExpression, resolveDate } from '../dateExpression';
 import { convertToDays, type Duration } from '../duration';
@@ -13,7 +14,7 @@ function getRuleInterval(period: Duration): Omit<CalendarRule, 'startDate'> | un
   if (period.unit === 'months' || period.unit === 'years') {
     return { interval: period.amount, unit: period.unit };
   }
-  const weekCount = convertToDays(period) / 7;
+  const weekCount = convertToDays(period) / DAYS_PER_WEEK;
   return Number.isInteger(weekCount) ? { interval: weekCount, unit: 'weeks' } : undefined;
 }
 
