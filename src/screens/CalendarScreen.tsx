@@ -13,7 +13,7 @@ import type { CalendarDate } from '../domain/dates/calendarDate';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useLanguage } from '../hooks/useLanguage';
 import { formatNearDate } from '../i18n/formatDate';
-import { selectToday } from '../store/clock/clockSlice';
+import { selectToday } from '../store/device/clockSlice';
 import { selectDayEntries } from '../store/list/selectDayEntries';
 
 export function CalendarScreen(): ReactNode {

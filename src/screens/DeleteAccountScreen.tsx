@@ -10,7 +10,7 @@ import { useAppDispatch } from '../hooks/useAppDispatch';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { selectAccountState } from '../store/account/accountSlice';
 import { deleteAccount } from '../store/account/deletionThunks';
-import { selectIsOnline } from '../store/network/networkSlice';
+import { selectIsOnline } from '../store/device/networkSlice';
 import type { RootScreenProps } from '../types/navigation';
 
 export function DeleteAccountScreen({ navigation }: RootScreenProps<'DeleteAccount'>): ReactNode {

@@ -8,8 +8,8 @@ import { FormatPicker } from '../components/transfer/FormatPicker';
 import { Spacing } from '../constants/theme';
 import { useAppDispatch } from '../hooks/useAppDispatch';
 import { useAppSelector } from '../hooks/useAppSelector';
+import { selectIsOnline } from '../store/device/networkSlice';
 import { selectItems } from '../store/items/itemSelectors';
-import { selectIsOnline } from '../store/network/networkSlice';
 import { exportData, type ExportFormat } from '../store/transfer/exportData';
 
 export function ExportScreen(): ReactNode {

@@ -8,7 +8,7 @@ import { useAppDispatch } from '../hooks/useAppDispatch';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { selectAccountState } from '../store/account/accountSlice';
 import { deleteAccount } from '../store/account/deletionThunks';
-import { selectIsOnline } from '../store/network/networkSlice';
+import { selectIsOnline } from '../store/device/networkSlice';
 
 /** The only screen of an account whose deletion has started and is not complete. */
 export function PendingDeletionScreen(): ReactNode {

@@ -13,7 +13,7 @@ import {
 } from '../domain/forms/quickReminderForm';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useSaveChange } from '../hooks/useSaveChange';
-import { selectNow } from '../store/clock/clockSlice';
+import { selectNow } from '../store/device/clockSlice';
 import { createReminder } from '../store/items/itemThunks';
 import type { RootScreenProps } from '../types/navigation';
 

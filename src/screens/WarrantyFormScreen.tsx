@@ -26,7 +26,7 @@ import { getChangedFields } from '../domain/items/changedFields';
 import type { WarrantyFields } from '../domain/items/warranty';
 import type { FiscalPurchase } from '../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../hooks/useAppSelector';
-import { selectToday } from '../store/clock/clockSlice';
+import { selectToday } from '../store/device/clockSlice';
 import { createWarranty, updateWarranty } from '../store/items/itemThunks';
 import { selectDefaultCurrency } from '../store/items/selectDefaultCurrency';
 import type { RootScreenProps } from '../types/navigation';

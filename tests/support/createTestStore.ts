@@ -1,8 +1,8 @@
 import type { SeedData } from '../../dev/seedRecords';
 import { createSettingsRecord } from '../../src/domain/records/syncedRecord';
 import type { User } from '../../src/domain/records/user';
-import { clockTicked } from '../../src/store/clock/clockSlice';
 import { createAppStore } from '../../src/store/createAppStore';
+import { clockTicked } from '../../src/store/device/clockSlice';
 import { watchDeviceEvents } from '../../src/store/device/watchDevice';
 import { selectServerRecords } from '../../src/store/records/recordsSlice';
 import { restoreSession, startSession } from '../../src/store/session/sessionThunks';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccountState } from '../../store/account/accountSlice';
-import { selectIsOnline } from '../../store/network/networkSlice';
+import { selectIsOnline } from '../../store/device/networkSlice';
 import { Banner } from '../common';
 import { FailureBanner } from './FailureBanner';
 

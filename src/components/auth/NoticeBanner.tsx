@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { selectAccountState } from '../../store/account/accountSlice';
-import { selectIsOnline } from '../../store/network/networkSlice';
+import { selectIsOnline } from '../../store/device/networkSlice';
 import { Banner } from '../common';
 
 const APPEARANCES = {

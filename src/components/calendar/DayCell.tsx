@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useStyles } from '../../hooks/useStyles';
 import { formatDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { selectDayEntries } from '../../store/list/selectDayEntries';
 import { AppText, Touchable } from '../common';
 import { StatusDots } from './StatusDots';

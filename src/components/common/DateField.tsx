@@ -4,7 +4,7 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDateWithDayName } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { DatePicker } from './DatePicker';
 import type { FieldMessages } from './Field';
 import { PickerField } from './PickerField';

@@ -9,7 +9,7 @@ import { IconButton } from './IconButton';
 import { InputFrame } from './InputFrame';
 import { Touchable } from './Touchable';
 
-export interface PickerFieldProps extends FieldMessages {
+interface PickerFieldProps extends FieldMessages {
   label: string;
   valueText: string | null;
   placeholder: string;

@@ -6,9 +6,9 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type Colors, Radius, Sizes, Spacing } from '../../constants/theme';
-import { useSheetMotion } from '../../hooks/useSheetMotion';
 import { useStyles } from '../../hooks/useStyles';
 import { AppText } from './AppText';
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetLayoutProps {
   title: string;

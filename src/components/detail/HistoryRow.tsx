@@ -7,7 +7,7 @@ import type { HistoryEntry } from '../../domain/history/completionIntervals';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatNearDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { AppText, IconTile, Touchable } from '../common';
 
 export function HistoryRow({ completion, intervalDays }: HistoryEntry): ReactNode {

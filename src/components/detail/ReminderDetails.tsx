@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
 import { formatInterval, formatSchedule } from '../../i18n/formatSchedule';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { selectCompletions } from '../../store/history/historySelectors';
 import { RowGroup } from '../common';
 import { DetailRow } from './DetailRow';

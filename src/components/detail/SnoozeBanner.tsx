@@ -7,7 +7,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { formatNearDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { snoozeReminder } from '../../store/items/itemThunks';
 import { Banner } from '../common';
 

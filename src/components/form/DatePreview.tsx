@@ -6,7 +6,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate, formatNearDate } from '../../i18n/formatDate';
 import { formatRelativeDate } from '../../i18n/formatRelativeDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { Banner } from '../common';
 
 interface DatePreviewProps {

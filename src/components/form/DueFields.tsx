@@ -3,7 +3,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getDefaultDueTime } from '../../domain/forms/scheduleValues';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import type { ReminderControlProps } from '../../types/forms';
 import { TimeField } from '../common';
 import { FormDateField } from './FormDateField';

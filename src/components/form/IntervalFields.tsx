@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import type { ReminderControlProps } from '../../types/forms';
 import { ChipGroup } from '../common';
 import { FormDateField } from './FormDateField';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { selectListStatus } from '../../store/items/itemSelectors';
 import { selectHasItems, selectUrgentCount } from '../../store/list/listSelectors';
 import { ScreenTitle } from '../common';

@@ -11,7 +11,7 @@ import { getCycleProgress } from '../../domain/items/status';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { selectStatusLabel } from '../../store/list/listSelectors';
 import { AppText, Card, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../common';
 import { formatItemDetail } from './formatItemDetail';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectIsOnline } from '../../store/network/networkSlice';
+import { selectIsOnline } from '../../store/device/networkSlice';
 import { selectPendingOpCount } from '../../store/records/recordsSlice';
 import { Banner } from '../common';
 

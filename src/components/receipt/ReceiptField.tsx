@@ -6,7 +6,7 @@ import type { FiscalPurchase } from '../../domain/receipts/decodeFiscalQrCode';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useServices } from '../../hooks/useServices';
-import { selectIsOnline } from '../../store/network/networkSlice';
+import { selectIsOnline } from '../../store/device/networkSlice';
 import { Banner, Button, Field } from '../common';
 import { AttachedReceipt } from './AttachedReceipt';
 import { CameraModal } from './camera/CameraModal';

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
-import { selectIsOnline } from '../../store/network/networkSlice';
+import { selectIsOnline } from '../../store/device/networkSlice';
 import { loadReceipt } from '../../store/receipts/loadReceipt';
 import { selectReceiptFileUri } from '../../store/receipts/receiptSlice';
 

@@ -5,7 +5,7 @@ import { addDays, type CalendarDate } from '../../domain/dates/calendarDate';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatNearDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { DatePicker, SegmentedControl } from '../common';
 
 const EARLIER_CHOICE = 'earlier';

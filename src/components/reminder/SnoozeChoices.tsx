@@ -9,7 +9,7 @@ import { useAppSelector } from '../../hooks/useAppSelector';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { formatNearDate } from '../../i18n/formatDate';
-import { selectToday } from '../../store/clock/clockSlice';
+import { selectToday } from '../../store/device/clockSlice';
 import { snoozeReminder } from '../../store/items/itemThunks';
 import { ActionRow, AppText, DatePicker, type IconName, RowGroup, showToast } from '../common';
 

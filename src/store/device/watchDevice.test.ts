@@ -2,9 +2,9 @@ import { NOW } from '../../../tests/support/builders';
 import { createTestStore } from '../../../tests/support/createTestStore';
 import { createTestDevice } from '../../../tests/support/testDevice';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates/durations';
-import { selectNow, selectToday } from '../clock/clockSlice';
-import { selectIsOnline } from '../network/networkSlice';
 import { selectLanguage } from '../settings/settingsSelectors';
+import { selectNow, selectToday } from './clockSlice';
+import { selectIsOnline } from './networkSlice';
 import { watchDevice } from './watchDevice';
 
 async function watchClockFrom(now: number) {

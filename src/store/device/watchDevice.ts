@@ -1,10 +1,10 @@
 import { createAction } from '@reduxjs/toolkit';
 import { MINUTE_MS } from '../../domain/dates/durations';
 import type { Unsubscribe } from '../../types/device';
-import { clockTicked } from '../clock/clockSlice';
-import { networkChanged, selectIsOnline } from '../network/networkSlice';
-import { deviceLocaleRead } from '../settings/deviceLocaleSlice';
 import type { AppThunk } from '../types';
+import { clockTicked } from './clockSlice';
+import { deviceLocaleRead } from './deviceLocaleSlice';
+import { networkChanged, selectIsOnline } from './networkSlice';
 
 /** Dispatched when the app returns to the foreground, after the clock has advanced. */
 export const appForegrounded = createAction('device/appForegrounded');

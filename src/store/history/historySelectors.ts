@@ -1,7 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { type Completion, sortCompletions } from '../../domain/items/completion';
 import { isCompletion, isReminder, type RecordsById } from '../../domain/records/syncedRecord';
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import {
   selectPendingRecords,
   selectRecordById,

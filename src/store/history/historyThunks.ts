@@ -4,8 +4,8 @@ import { type Completion, sortCompletions } from '../../domain/items/completion'
 import { isCompletion } from '../../domain/records/syncedRecord';
 import { applyOps } from '../../sync/applyOps';
 import type { CompletionPageQuery } from '../../types/sync';
+import { selectIsOnline } from '../device/networkSlice';
 import { selectItemById } from '../items/itemSelectors';
-import { selectIsOnline } from '../network/networkSlice';
 import { applyServerUpdate } from '../records/applyServerUpdate';
 import { selectPendingOps, selectServerRecords } from '../records/recordsSlice';
 import { selectUserId } from '../session/sessionSlice';

@@ -1,7 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Item } from '../../domain/items/item';
 import { isItem } from '../../domain/records/syncedRecord';
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import {
   selectPendingRecords,
   selectRecordById,

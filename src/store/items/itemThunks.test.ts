@@ -17,7 +17,7 @@ import {
 } from '../../../tests/support/testPhones';
 import { ItemLimitError } from '../../domain/items/ItemLimitError';
 import { MAX_ITEM_COUNT } from '../../domain/items/limits';
-import { selectNow } from '../clock/clockSlice';
+import { selectNow } from '../device/clockSlice';
 import { markDone } from '../history/completionThunks';
 import { selectPendingOpCount, selectPendingOps } from '../records/recordsSlice';
 import { importRecords } from './importRecords';

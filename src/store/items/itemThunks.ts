@@ -18,7 +18,7 @@ import {
 } from '../../domain/items/warranty';
 import { createRecordMetadata } from '../../domain/records/syncedRecord';
 import { buildCreateOp, buildUpdateOp, getOpTarget } from '../../sync/pendingOp';
-import { clockTicked } from '../clock/clockSlice';
+import { clockTicked } from '../device/clockSlice';
 import { enqueueOps } from '../records/enqueueOps';
 import type { AppThunk } from '../types';
 import { selectItemById, selectItems } from './itemSelectors';

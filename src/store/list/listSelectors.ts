@@ -7,7 +7,7 @@ import { insertSectionHeaders, type ListRow } from '../../domain/list/listRows';
 import { searchSummaries } from '../../domain/list/searchSummaries';
 import type { SortOrder } from '../../domain/list/sortSummaries';
 import { formatStatusLabel } from '../../i18n/formatStatusLabel';
-import { selectNow, selectToday } from '../clock/clockSlice';
+import { selectNow, selectToday } from '../device/clockSlice';
 import { selectItems } from '../items/itemSelectors';
 import { selectLanguage, selectSettings } from '../settings/settingsSelectors';
 import type { RootState } from '../types';

@@ -6,7 +6,7 @@ import { hasEventFired, updateMorningLog } from '../../domain/notifications/morn
 import { planLocalEvents } from '../../domain/notifications/planLocalEvents';
 import { formatNotification } from '../../i18n/formatNotification';
 import { createSerialQueue } from '../../sync/createSerialQueue';
-import { clockTicked } from '../clock/clockSlice';
+import { clockTicked } from '../device/clockSlice';
 import { selectSummariesByUrgency } from '../list/listSelectors';
 import { selectServerRecords } from '../records/recordsSlice';
 import { selectSession } from '../session/sessionSlice';

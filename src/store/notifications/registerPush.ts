@@ -1,4 +1,4 @@
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import { selectUserId } from '../session/sessionSlice';
 import { selectSyncState } from '../sync/syncSlice';
 import type { AppThunk } from '../types';

@@ -1,6 +1,6 @@
 import { isAnyOf } from '@reduxjs/toolkit';
+import { networkChanged } from '../device/networkSlice';
 import { appForegrounded } from '../device/watchDevice';
-import { networkChanged } from '../network/networkSlice';
 import { opsQueued, serverUpdateReceived } from '../records/recordsSlice';
 import { sessionEnded, sessionStarted } from '../session/sessionSlice';
 import { subscriptionRequested } from '../sync/syncSlice';

@@ -1,5 +1,5 @@
 import { matchReceiptError, ReceiptError } from '../../domain/receipts/ReceiptError';
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import type { AppThunk } from '../types';
 import { addToReceiptIndex } from './receiptIndex';
 import { receiptFileLoaded } from './receiptSlice';

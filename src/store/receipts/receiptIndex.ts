@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '../../types/sync';
 // The index lists each receipt whose upload or download this phone has started, until
 // `removeUnusedReceipts` has removed both its file and its object.
 
-const INDEX_PREFIX = 'receipts/';
+const INDEX_PREFIX = 'receipts/v1/';
 
 export function addToReceiptIndex(storage: KeyValueStorage, key: string): Promise<void> {
   return storage.setItem(INDEX_PREFIX + key, '');

@@ -1,7 +1,7 @@
 import { ReceiptError } from '../../domain/receipts/ReceiptError';
 import { parseReceiptKey } from '../../domain/receipts/receiptKey';
 import type { Photo, UploadListeners } from '../../types/receipts';
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import { selectUserId } from '../session/sessionSlice';
 import type { AppThunk } from '../types';
 import { addToReceiptIndex } from './receiptIndex';

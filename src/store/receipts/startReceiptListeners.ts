@@ -1,6 +1,6 @@
 import { isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
+import { networkChanged } from '../device/networkSlice';
 import { appForegrounded } from '../device/watchDevice';
-import { networkChanged } from '../network/networkSlice';
 import { selectPendingOps, serverUpdateReceived } from '../records/recordsSlice';
 import { sessionEnded } from '../session/sessionSlice';
 import { subscriptionRequested } from '../sync/syncSlice';

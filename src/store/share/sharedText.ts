@@ -2,7 +2,7 @@ import { createAction } from '@reduxjs/toolkit';
 import { entryTextChanged, selectEntryText } from '../entry/entrySlice';
 import type { AppStartListening, AppThunk } from '../types';
 
-const STORAGE_KEY = 'share/text';
+const STORAGE_KEY = 'share/v1/text';
 
 export const sharedTextReceived = createAction<string>('share/textReceived');
 

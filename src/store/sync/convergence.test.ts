@@ -16,7 +16,7 @@ import {
 import { addDays } from '../../domain/dates/calendarDate';
 import { DAY_MS, MINUTE_MS } from '../../domain/dates/durations';
 import type { Item } from '../../domain/items/item';
-import { selectToday } from '../clock/clockSlice';
+import { selectToday } from '../device/clockSlice';
 import { markDone, removeCompletion } from '../history/completionThunks';
 import { selectCompletions } from '../history/historySelectors';
 import { loadCompletions } from '../history/historyThunks';

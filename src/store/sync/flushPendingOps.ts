@@ -3,7 +3,7 @@ import { isItem } from '../../domain/records/syncedRecord';
 import { commitOps } from '../../sync/commitOps';
 import type { PendingOp } from '../../sync/pendingOp';
 import { savePendingOps } from '../../sync/pendingOpStorage';
-import { selectIsOnline } from '../network/networkSlice';
+import { selectIsOnline } from '../device/networkSlice';
 import { applyServerUpdate } from '../records/applyServerUpdate';
 import {
   opRefused,

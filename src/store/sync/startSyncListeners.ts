@@ -1,7 +1,7 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 import { MINUTE_MS } from '../../domain/dates/durations';
+import { networkChanged, selectIsOnline } from '../device/networkSlice';
 import { appForegrounded } from '../device/watchDevice';
-import { networkChanged, selectIsOnline } from '../network/networkSlice';
 import { opsQueued } from '../records/recordsSlice';
 import { selectSession, selectUserId, sessionEnded } from '../session/sessionSlice';
 import { updateSettings } from '../settings/settingsThunks';

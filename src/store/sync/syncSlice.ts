@@ -1,6 +1,6 @@
 import { createAction, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Cursors } from '../../sync/recordCache';
-import { networkChanged } from '../network/networkSlice';
+import { networkChanged } from '../device/networkSlice';
 import { localDataLoaded, serverUpdateReceived } from '../records/recordsSlice';
 import { sessionEnded } from '../session/sessionSlice';
 

@@ -2,7 +2,7 @@ import sortBy from 'lodash/sortBy';
 import { deviceTimeZone } from '../../domain/dates/timeZone';
 import { formatCsv } from '../../domain/transfer/csv/formatCsv';
 import { formatJson } from '../../domain/transfer/json/formatJson';
-import { selectToday } from '../clock/clockSlice';
+import { selectToday } from '../device/clockSlice';
 import { fetchAllCompletions } from '../history/historyThunks';
 import { selectItems } from '../items/itemSelectors';
 import { selectLanguage, selectSettings } from '../settings/settingsSelectors';

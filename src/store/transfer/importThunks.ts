@@ -5,7 +5,7 @@ import type { Notation } from '../../domain/transfer/parsedFile';
 import { decodeFile, parseFile } from '../../domain/transfer/parseFile';
 import { type ImportPlan, planImport } from '../../domain/transfer/planImport';
 import type { PickedDocument } from '../../types/transfer';
-import { selectToday } from '../clock/clockSlice';
+import { selectToday } from '../device/clockSlice';
 import { importRecords } from '../items/importRecords';
 import { selectItems } from '../items/itemSelectors';
 import { selectDefaultCurrency } from '../items/selectDefaultCurrency';

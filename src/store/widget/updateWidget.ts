@@ -1,4 +1,4 @@
-import { clockTicked } from '../clock/clockSlice';
+import { clockTicked } from '../device/clockSlice';
 import { restoreSession } from '../session/sessionThunks';
 import type { AppThunk } from '../types';
 import { selectWidgetTimeline } from './widgetSelectors';
