@@ -14,6 +14,12 @@ const SCREENSHOT_VARIANTS = [
   { colorScheme: 'dark', locale: 'en', viewport: { width: 320, height: 640 } },
 ] as const;
 
+/** Prefers the headless shell, which opens a page faster than the full browser. */
+function findChromium(): string {
+  const command = 'command -v chromium-headless-shell || command -v chromium';
+  return execSync(command, { encoding: 'utf8' }).trim();
+}
+
 export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
@@ -27,8 +33,7 @@ export default defineConfig({
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
+      executablePath: process.env.CHROMIUM_PATH ?? findChromium(),
       args: ['--disable-background-networking', '--disable-gpu'],
     },
   },

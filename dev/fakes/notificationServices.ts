@@ -13,8 +13,12 @@ export function createDevNotificationServices(): NotificationServices {
   const localNotifications = createFakeLocalNotifications(
     JSON.parse(localStorage.getItem('notificationPermissions') ?? '{}'),
   );
-  setInterval(() => {
-    const notifications = localNotifications.fireTriggers(Date.now());
+  const shownIds = new Set<string>();
+  setInterval(async () => {
+    localNotifications.fireTriggers(Date.now());
+    const displayed = await localNotifications.getDisplayedNotifications();
+    const notifications = displayed.filter(({ id }) => !shownIds.has(id));
+    notifications.forEach(({ id }) => shownIds.add(id));
     if (notifications.length > 0) {
       showToast(notifications.map(({ title, body }) => `${title}: ${body}`).join('\n'));
     }

@@ -78,6 +78,8 @@ test('a double tap on Done leaves the next row overdue', async ({ page, openHome
     .toEqual({ x, y });
   await page.mouse.click(x, y);
 
+  // The toast's animation needs a running clock.
+  await page.clock.setSystemTime(Date.now());
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect.poll(() => getListLines(page)).toEqual(['Overdue · 2', 'Filter', 'Boiler']);
 });

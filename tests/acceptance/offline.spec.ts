@@ -7,8 +7,9 @@ const items = [
   buildWarranty({ product: 'Washing machine', purchaseDate: getRelativeDate(-10) }),
 ];
 
-function pressDone(page: Page) {
-  return page.getByRole('button', { name: 'Mark done: Water filter' }).click();
+async function pressDone(page: Page) {
+  await page.getByRole('button', { name: 'Mark done: Water filter' }).click();
+  await expect(page.getByText('1 change to send.')).toBeVisible();
 }
 
 test.beforeEach(async ({ baseURL, context, openHome, page }) => {
@@ -44,7 +45,16 @@ test('shows the cached list after a relaunch in airplane mode', async ({ context
   await expect(page.getByPlaceholder('Typing to add needs internet')).not.toBeEditable();
 });
 
-test('keeps an offline Done across a relaunch, and shows it live on a second phone after reconnecting', async ({
+test('keeps an offline Done across a relaunch', async ({ context, page }) => {
+  await context.setOffline(true);
+  await pressDone(page);
+
+  await page.reload();
+
+  await expect(page.getByText('due in 30 days')).toBeVisible();
+});
+
+test('shows an offline Done live on a second phone after reconnecting', async ({
   browser,
   context,
   page,
@@ -56,9 +66,6 @@ test('keeps an offline Done across a relaunch, and shows it live on a second pho
   await signIn(secondPhone, user, t);
   await context.setOffline(true);
   await pressDone(page);
-  await expect(page.getByText('1 change to send.')).toBeVisible();
-  await page.reload();
-  await expect(page.getByText('due in 30 days')).toBeVisible();
   await expect(secondPhone.getByText('3 days overdue')).toBeVisible();
 
   await context.setOffline(false);

@@ -1,3 +1,4 @@
+import intersection from 'lodash/intersection';
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import type { AppNotification } from './appNotification';
@@ -9,7 +10,7 @@ function getKindIndex({ id }: AppNotification): number {
   return KINDS_IN_FIRING_ORDER.findIndex(kind => id.endsWith(`_${kind}`));
 }
 
-/** Returns the latest notification of each item, and the latest overdue summary. */
+/** Returns the latest notification of each item, and the latest overdue summary, in order. */
 export function getLatestNotifications(notifications: AppNotification[]): AppNotification[] {
   // A summary has no cycle, and its id starts with its date.
   const latestFirst = orderBy(
@@ -17,5 +18,5 @@ export function getLatestNotifications(notifications: AppNotification[]): AppNot
     ['cycle.dueDate', getKindIndex, 'id'],
     ['desc', 'desc', 'desc'],
   );
-  return uniqBy(latestFirst, 'cycle.itemId');
+  return intersection(notifications, uniqBy(latestFirst, 'cycle.itemId'));
 }
