@@ -40,7 +40,7 @@ function restrictImports(files, group) {
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['/android', '/ios', '/build', 'lib'],
+  ignorePatterns: ['/android', '/ios', '/build', 'dist', 'lib'],
   rules: {
     'no-nested-ternary': 'error',
     'react/react-in-jsx-scope': 'off',

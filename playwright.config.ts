@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8082);
@@ -23,7 +24,7 @@ function findChromium(): string {
 export default defineConfig({
   outputDir: 'build/playwright',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.min(availableParallelism(), 4),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   reporter: 'list',
@@ -46,10 +47,8 @@ export default defineConfig({
     })),
   ],
   webServer: {
-    command: `npm run preview -- --no-dev --port ${PREVIEW_PORT}`,
-    // Metro does not watch files under CI, so an edit cannot reload a page during a test.
-    env: { CI: '1' },
+    command: `npm run build:preview && npx sirv dev/dist --single --quiet --port ${PREVIEW_PORT}`,
     port: PREVIEW_PORT,
-    timeout: 180_000,
+    timeout: 300_000,
   },
 });
