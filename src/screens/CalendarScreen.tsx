@@ -31,7 +31,12 @@ export function CalendarScreen(): ReactNode {
       <View style={styles.titleLine}>
         <ScreenTitle title={t('common.tabs.calendar')} />
         {selectedDate !== today && (
-          <Button variant="text" label={t('common.today')} onPress={() => setChosenDate(null)} />
+          <Button
+            variant="text"
+            label={t('common.today')}
+            onPress={() => setChosenDate(null)}
+            style={styles.todayButton}
+          />
         )}
       </View>
       <OfflineBanner />
@@ -60,4 +65,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
+  todayButton: { marginBottom: -Spacing.sm },
 });

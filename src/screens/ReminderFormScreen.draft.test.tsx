@@ -1,4 +1,5 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions, TextInput } from 'react-native';
 import { buildSettings } from '../../tests/support/builders';
 import { renderScreen } from '../../tests/support/renderScreen';
 import { confirmPickerValue, enterText, pressButton } from '../../tests/support/userActions';
@@ -129,5 +130,23 @@ describe('ReminderFormScreen in text mode', () => {
     await renderText(hasParseFailed);
 
     expect(screen.queryAllByText('Couldn’t read that — fill in manually')).toHaveLength(expected);
+  });
+});
+
+describe('ReminderFormScreen on a short screen', () => {
+  const window = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...window, height: 640 } }));
+  afterAll(() => Dimensions.set({ window }));
+
+  it('focuses the missing field of a draft from the footer', async () => {
+    await renderReview();
+    await enterText('Repeat every', '');
+    TextInput.prototype.focus.mockClear();
+
+    await pressButton('Show what’s missing');
+
+    await waitFor(() => expect(TextInput.prototype.focus).toHaveBeenCalled());
+    const [focusedInput] = TextInput.prototype.focus.mock.contexts;
+    expect(focusedInput.props['aria-label']).toBe('Repeat every');
   });
 });

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { Dimensions } from 'react-native';
 import { NOW } from './builders';
 
 jest.mock('react-native-keyboard-controller', () =>
@@ -17,6 +18,9 @@ Object.defineProperty(require('react-native'), 'InteractionManager', { value: un
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+
+// The preset's window has a font scale of 2, which would select the large-text layouts.
+Dimensions.set({ window: { width: 390, height: 800, scale: 2, fontScale: 1 } });
 
 // Jest has no layout. FlashList's own jestSetup.js mocks an export that no longer exists.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -55,5 +55,5 @@ export function Input({
 const styles = StyleSheet.create({
   input: { paddingHorizontal: Spacing.md + 2, paddingVertical: Spacing.md },
   multiline: { minHeight: 96, maxHeight: 180, textAlignVertical: 'top' },
-  suffix: { paddingRight: Spacing.md + 2 },
+  suffix: { maxWidth: '60%', paddingRight: Spacing.md + 2 },
 });

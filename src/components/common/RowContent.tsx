@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Sizes, Spacing, type Tone } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -24,9 +25,10 @@ export function RowContent({
   tone,
   trailing,
 }: RowContentProps): ReactNode {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      {icon && <IconTile icon={icon} tone={tone} size="small" />}
+      {icon && !isLargeText && <IconTile icon={icon} tone={tone} size="small" />}
       <View style={styles.texts}>
         <View style={styles.shrinkable}>
           <AppText variant={subtitle ? 'bodyStrong' : 'body'}>{title}</AppText>

@@ -32,7 +32,7 @@ export function ScreenHeader({
         onPress={onLeave ?? navigation.goBack}
       />
       <View style={styles.content}>
-        <AppText role="heading" variant="heading" style={styles.title}>
+        <AppText role="heading" variant="heading" maxFontSizeMultiplier={1.3} style={styles.title}>
           {title}
         </AppText>
         <View style={styles.actions}>{children}</View>
@@ -56,6 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: Spacing.sm,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   actions: { flexDirection: 'row', flexShrink: 1 },
 });

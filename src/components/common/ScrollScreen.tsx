@@ -39,6 +39,8 @@ export function ScrollScreen({
       {header}
       <KeyboardAwareScrollView
         ref={scrollViewRef}
+        // Lets a hardware keyboard scroll content that has no control.
+        tabIndex={0}
         bottomOffset={footerHeight + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
         style={styles.scrollView}

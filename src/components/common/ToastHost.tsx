@@ -95,7 +95,7 @@ const createStyles = (colors: Colors) =>
       paddingVertical: Spacing.md,
     },
     messageText: { flexShrink: 1 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: 'auto' },
     action: {
       minHeight: Sizes.touchTarget,
       justifyContent: 'center',

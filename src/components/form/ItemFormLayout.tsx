@@ -8,6 +8,7 @@ import { FormLayoutContext } from '../../context/FormLayoutContext';
 import type { DiscardGuard } from '../../hooks/useDiscardGuard';
 import { Button, DiscardSheet, ScreenHeader, ScrollScreen } from '../common';
 import { FormBanner } from './FormBanner';
+import { MissingFieldLink } from './MissingFieldLink';
 import type { FormTarget } from './useFormExit';
 
 const TITLE_KEYS = {
@@ -74,6 +75,7 @@ export function ItemFormLayout(props: ItemFormLayoutProps): ReactNode {
       }
       footer={
         <>
+          {isReviewing && isIncomplete && <MissingFieldLink onPress={onSubmit} />}
           {isReviewing && (
             <Button
               variant="secondary"

@@ -3,11 +3,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import type { WarrantyControlProps } from '../../types/forms';
 import { Field, Input } from '../common';
 
 export function PriceField({ control }: WarrantyControlProps): ReactNode {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const amount = useController({
     control,
     name: 'price.amount',
@@ -20,7 +22,7 @@ export function PriceField({ control }: WarrantyControlProps): ReactNode {
   return (
     <Field label={t('form.price')} error={amountError ?? currencyError}>
       <View style={styles.row}>
-        <View style={styles.amount}>
+        <View style={isLargeText ? styles.fullWidth : styles.amount}>
           <Input
             ref={amount.field.ref}
             label={t('form.price')}
@@ -51,7 +53,8 @@ export function PriceField({ control }: WarrantyControlProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: Spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: Spacing.sm },
   amount: { flex: 5 },
+  fullWidth: { width: '100%' },
   currency: { flex: 3 },
 });

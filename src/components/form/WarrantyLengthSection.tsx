@@ -4,8 +4,6 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { previewExpiryDate } from '../../domain/forms/warrantyForm';
 import { LENGTH_UNITS } from '../../domain/items/warranty';
-import { useLanguage } from '../../hooks/useLanguage';
-import { formatDuration } from '../../i18n/formatDuration';
 import type { WarrantyControlProps } from '../../types/forms';
 import { ChipGroup } from '../common';
 import { DatePreview } from './DatePreview';
@@ -16,7 +14,6 @@ const PRESETS = ['1', '2', '3', '5'].map(count => ({ count, unit: 'years' as con
 /** The length of a warranty, its presets, and the expiry date that it gives. */
 export function WarrantyLengthSection({ control }: WarrantyControlProps): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { field } = useController({ control, name: 'duration' });
   const purchaseDate = useWatch({ control, name: 'purchaseDate' });
   const expiryDate = previewExpiryDate(purchaseDate, field.value, t);
@@ -33,7 +30,7 @@ export function WarrantyLengthSection({ control }: WarrantyControlProps): ReactN
         label={t('form.lengthPresets')}
         choices={PRESETS.map(preset => ({
           value: preset,
-          label: formatDuration(Number(preset.count), preset.unit, language),
+          label: t('form.presetYears', { count: Number(preset.count) }),
         }))}
         value={PRESETS.find(preset => isEqual(preset, field.value)) ?? null}
         onChange={field.onChange}

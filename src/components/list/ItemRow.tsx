@@ -37,7 +37,8 @@ export const ItemRow = memo(function MemoizedItemRow({
   const language = useLanguage();
   const today = useAppSelector(selectToday);
   const currentStatusLabel = useAppSelector(state => selectStatusLabel(state, summary));
-  const maxLineCount = useIsLargeText() ? undefined : 2;
+  const isLargeText = useIsLargeText();
+  const maxLineCount = isLargeText ? undefined : 2;
 
   const { item, color, status, isProjected = false } = summary;
   const name = getItemName(item);
@@ -64,8 +65,10 @@ export const ItemRow = memo(function MemoizedItemRow({
           onPress={() => actions.openDetail(item)}
           style={styles.content}
         >
-          <IconTile icon={isSnoozed ? 'alarm-snooze' : ICONS_BY_KIND[kind]} tone={color} />
-          <View style={styles.texts}>
+          {!isLargeText && (
+            <IconTile icon={isSnoozed ? 'alarm-snooze' : ICONS_BY_KIND[kind]} tone={color} />
+          )}
+          <View style={[styles.texts, isLargeText && styles.withoutIcon]}>
             <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
               {name}
             </AppText>
@@ -114,6 +117,7 @@ const styles = StyleSheet.create({
     paddingLeft: Spacing.md,
   },
   texts: { flex: 1, marginLeft: Spacing.md, marginRight: Spacing.sm },
+  withoutIcon: { marginLeft: 0 },
   progress: { marginTop: Spacing.xs + 2 },
   // Aligns the bar with those of the rows that end in a button or a receipt mark.
   inset: { marginRight: Sizes.touchTarget },

@@ -9,7 +9,7 @@ const { colors } = lightTheme;
 export const PROOF_STYLE_SHEET = `
   @page { margin: 0; }
   * { box-sizing: border-box; margin: 0; }
-  body { container-type: inline-size; -webkit-text-size-adjust: none; }
+  body { background: ${colors.surface}; container-type: inline-size; -webkit-text-size-adjust: none; }
   main {
     display: flex; flex-direction: column; gap: 1.6em; height: 139cqw; padding: 7cqw 7cqw 5cqw;
     overflow: hidden; overflow-wrap: anywhere; color: ${colors.text};

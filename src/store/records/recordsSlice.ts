@@ -42,7 +42,8 @@ export const recordsSlice = createSlice({
       const { records, pendingOps } = action.payload;
       const serverRecords = keyBy(records, 'id');
       return {
-        serverRecords,
+        // A shallow freeze keeps Immer from visiting every record.
+        serverRecords: Object.freeze(serverRecords),
         pendingOps,
         pendingRecords: applyOps(pendingOps, id => serverRecords[id]),
       };
@@ -76,7 +77,11 @@ export const recordsSlice = createSlice({
       const settledOpIds = new Set(update.settledOpIds);
       const pendingOps = state.pendingOps.filter(op => !settledOpIds.has(op.id));
       const pendingRecords = applyOps(pendingOps, id => serverRecords[id]);
-      return { serverRecords, pendingOps, pendingRecords: mapValues(pendingRecords, keepIdentity) };
+      return {
+        serverRecords: Object.freeze(serverRecords),
+        pendingOps,
+        pendingRecords: mapValues(pendingRecords, keepIdentity),
+      };
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),
