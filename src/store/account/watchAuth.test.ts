@@ -11,6 +11,8 @@ import { deleteAccount } from './deletionThunks';
 import { signOut } from './signOutThunks';
 import { watchAuth } from './watchAuth';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 async function createWatchedStore({ isSignedIn = true, isOnline = true } = {}) {
   const { store, services } = await createTestStore({
     items: [buildReminder()],
