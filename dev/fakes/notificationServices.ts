@@ -1,3 +1,4 @@
+import sortBy from 'lodash/sortBy';
 import { showToast } from '../../src/components/common';
 import type { NotificationServices } from '../../src/types/notifications';
 import { createFakeLocalNotifications } from './localNotifications';
@@ -17,7 +18,7 @@ export function createDevNotificationServices(): NotificationServices {
   setInterval(async () => {
     localNotifications.fireTriggers(Date.now());
     const displayed = await localNotifications.getDisplayedNotifications();
-    const notifications = displayed.filter(({ id }) => !shownIds.has(id));
+    const notifications = sortBy(displayed, 'category').filter(({ id }) => !shownIds.has(id));
     notifications.forEach(({ id }) => shownIds.add(id));
     if (notifications.length > 0) {
       showToast(notifications.map(({ title, body }) => `${title}: ${body}`).join('\n'));

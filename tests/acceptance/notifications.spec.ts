@@ -13,6 +13,8 @@ async function toggleSwitch(page: Page, name: string, isOn: boolean) {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('switch', { name }).click();
   await expect(page.getByRole('switch', { name })).toBeChecked({ checked: isOn });
+  // The server's acknowledgement restarts the debounce.
+  await expect(page.getByText('All changes saved')).toBeVisible();
   await page.clock.runFor(PAST_DEBOUNCE_MS);
 }
 
