@@ -88,10 +88,10 @@ function getWrites(op: Op, readRecord: RecordReader): SyncedRecord[] {
  * cached records, and the transaction on the server's, so both reach the same result.
  */
 export function applyOps(ops: Op[], readRecord: RecordReader): RecordsById {
-  const changedRecords: RecordsById = {};
+  const changedRecords = new Map<string, SyncedRecord>();
   for (const op of ops) {
-    for (const record of getWrites(op, id => changedRecords[id] ?? readRecord(id))) {
-      changedRecords[record.id] = record;
+    for (const record of getWrites(op, id => changedRecords.get(id) ?? readRecord(id))) {
+      changedRecords.set(record.id, record);
     }
   }
   return changedRecords;

@@ -1,6 +1,5 @@
-import keyBy from 'lodash/keyBy';
 import uniqBy from 'lodash/uniqBy';
-import { isCompletion } from '../domain/records/syncedRecord';
+import { indexRecords, isCompletion } from '../domain/records/syncedRecord';
 import type { RemoteStore, TransactionResult } from '../types/sync';
 import { applyOps } from './applyOps';
 import { getOpKeys, type Op } from './pendingOp';
@@ -13,11 +12,11 @@ export function commitOps(
 ): Promise<TransactionResult> {
   const keys = uniqBy(ops.flatMap(getOpKeys), 'id');
   return remoteStore.runTransaction(userId, keys, existingRecords => {
-    const recordsById = keyBy(existingRecords, 'id');
-    const writes = applyOps(ops, id => recordsById[id]);
+    const recordsById = indexRecords(existingRecords);
+    const writes = applyOps(ops, id => recordsById.get(id));
     // A reminder that is created as a tombstone triggers no cleanup, so its completions are omitted.
-    return Object.values(writes).filter(
-      record => !(isCompletion(record) && writes[record.reminderId]?.deleted),
+    return [...writes.values()].filter(
+      record => !(isCompletion(record) && writes.get(record.reminderId)?.deleted),
     );
   });
 }

@@ -63,7 +63,7 @@ export function createTestPhone<Overrides extends Partial<Services> = object>(
 /** Starts the session, and waits until the User and Settings documents exist. */
 export async function startSyncedSession(store: AppStore, user = TEST_USER) {
   await store.dispatch(startSession(user));
-  await waitForState(store, state => selectServerRecords(state)[user.id]);
+  await waitForState(store, state => selectServerRecords(state).has(user.id));
   await store.dispatch(flushPendingOps());
 }
 

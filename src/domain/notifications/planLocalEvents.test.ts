@@ -1,4 +1,3 @@
-import keyBy from 'lodash/keyBy';
 import fc from 'fast-check';
 import range from 'lodash/range';
 import times from 'lodash/times';
@@ -16,6 +15,7 @@ import { summarizeOnDate } from '../../../tests/support/summaries';
 import { addDays } from '../dates/calendarDate';
 import { deviceTimeZone as timeZone } from '../dates/timeZone';
 import { createSnooze } from '../items/dueDate';
+import { indexRecords } from '../records/syncedRecord';
 import { getMorning } from './morning';
 import { getMorningEvents } from './notificationEvent';
 import { planLocalEvents } from './planLocalEvents';
@@ -25,7 +25,7 @@ function planEvents(items, overrides = {}) {
     now: NOW,
     log: {},
     isPushRegistered: false,
-    serverRecords: {},
+    serverRecords: new Map(),
     settings: buildSettings(),
     timeZone,
   };
@@ -77,7 +77,10 @@ describe('planLocalEvents', () => {
   it('plans only the exact time of a one-time reminder while push is registered', () => {
     const items = [buildOneTimeReminder(), buildDueReminder(TODAY)];
 
-    const events = planEvents(items, { isPushRegistered: true, serverRecords: keyBy(items, 'id') });
+    const events = planEvents(items, {
+      isPushRegistered: true,
+      serverRecords: indexRecords(items),
+    });
 
     expect(formatEvents(events)).toEqual(['2027-03-15 09:30 exactTime']);
   });

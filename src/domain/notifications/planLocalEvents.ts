@@ -81,7 +81,8 @@ function planUnsyncedEvents(summaries: ItemSummary[], context: PlanContext): Not
   const { serverRecords, settings, timeZone } = context;
   const unsyncedSummaries = summaries.filter(
     summary =>
-      getCycleStatus(createCycle(summary), serverRecords[summary.item.id], timeZone) !== 'current',
+      getCycleStatus(createCycle(summary), serverRecords.get(summary.item.id), timeZone) !==
+      'current',
   );
   return planMorningEvents(unsyncedSummaries, {
     ...context,

@@ -42,11 +42,16 @@ export const syncedRecordSchema = z.discriminatedUnion('deleted', [
 
 export type RecordType = z.infer<typeof recordTypeSchema>;
 export type SyncedRecord = z.infer<typeof syncedRecordSchema>;
-export type RecordsById = Record<string, SyncedRecord>;
+/** A Map, because copying or listing an object with 10,000 keys takes longer than a frame. */
+export type RecordsById = ReadonlyMap<string, SyncedRecord>;
 
 export interface RecordKey {
   type: RecordType;
   id: string;
+}
+
+export function indexRecords(records: SyncedRecord[]): RecordsById {
+  return new Map(records.map(record => [record.id, record]));
 }
 
 export function createRecordMetadata(id: string, userId: string, now: number): RecordMetadata {

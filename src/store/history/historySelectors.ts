@@ -18,7 +18,7 @@ interface History {
 }
 
 function getCompletions(records: RecordsById, reminderId: string): Completion[] {
-  return Object.values(records)
+  return [...records.values()]
     .filter(isCompletion)
     .filter(completion => completion.reminderId === reminderId);
 }
@@ -38,7 +38,7 @@ export const selectCompletions = createSelector(
   [selectCachedCompletions, selectPendingRecords, selectReminderId],
   (cachedCompletions, pendingRecords, reminderId) =>
     sortCompletions([
-      ...cachedCompletions.filter(completion => !pendingRecords[completion.id]),
+      ...cachedCompletions.filter(completion => !pendingRecords.has(completion.id)),
       ...getCompletions(pendingRecords, reminderId),
     ]),
 );

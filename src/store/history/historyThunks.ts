@@ -1,7 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
-import keyBy from 'lodash/keyBy';
 import { type Completion, sortCompletions } from '../../domain/items/completion';
-import { isCompletion } from '../../domain/records/syncedRecord';
+import { indexRecords, isCompletion } from '../../domain/records/syncedRecord';
 import { applyOps } from '../../sync/applyOps';
 import type { CompletionPageQuery } from '../../types/sync';
 import { selectIsOnline } from '../device/networkSlice';
@@ -92,14 +91,14 @@ export function fetchAllCompletions(): AppThunk<Promise<Completion[]>> {
   return async (_dispatch, getState, { remoteStore }) => {
     // Taken before the fetch: an op that is acknowledged meanwhile may be missing from its result.
     const state = getState();
-    const fetched = keyBy(await remoteStore.fetchAllCompletions(requireOnlineUserId(state)), 'id');
+    const fetched = indexRecords(await remoteStore.fetchAllCompletions(requireOnlineUserId(state)));
     const serverRecords = selectServerRecords(state);
     const pendingRecords = applyOps(
       selectPendingOps(state),
-      id => fetched[id] ?? serverRecords[id],
+      id => fetched.get(id) ?? serverRecords.get(id),
     );
     return sortCompletions(
-      Object.values({ ...fetched, ...pendingRecords })
+      [...new Map([...fetched, ...pendingRecords]).values()]
         .filter(isCompletion)
         .filter(completion => selectItemById(state, completion.reminderId)),
     );

@@ -20,8 +20,10 @@ function hasSameItems(firstItems: Item[], secondItems: Item[]): boolean {
 }
 
 const selectServerItems = createSelector([selectServerRecords], records => {
-  const items = Object.values(records).filter(isItem);
-  return { items, indexesById: new Map(items.map((item, index) => [item.id, index])) };
+  const items = [...records.values()].filter(isItem);
+  const indexesById = new Map<string, number>();
+  items.forEach((item, index) => indexesById.set(item.id, index));
+  return { items, indexesById };
 });
 
 /**
@@ -33,7 +35,7 @@ export const selectItems: (state: RootState) => Item[] = createSelector(
   ({ items, indexesById }, pendingRecords) => {
     // Replacing by index reads only the pending records, however long the list is.
     const shownItems: (Item | null)[] = items.slice();
-    for (const record of Object.values(pendingRecords)) {
+    for (const record of pendingRecords.values()) {
       shownItems[indexesById.get(record.id) ?? shownItems.length] = isItem(record) ? record : null;
     }
     return shownItems.filter(item => item !== null);

@@ -28,10 +28,10 @@ function isNewVersion(record: SyncedRecord, knownRecord: SyncedRecord | undefine
 /** Returns the ids of the known or arriving completions whose reminder is deleted. */
 function getOrphanedCompletionIds(records: SyncedRecord[], knownRecords: RecordsById): string[] {
   const deletedIds = new Set(records.filter(record => record.deleted).map(record => record.id));
-  const candidates = deletedIds.size > 0 ? [...Object.values(knownRecords), ...records] : records;
+  const candidates = deletedIds.size > 0 ? [...knownRecords.values(), ...records] : records;
   return candidates
     .filter(isCompletion)
-    .filter(({ reminderId }) => deletedIds.has(reminderId) || knownRecords[reminderId]?.deleted)
+    .filter(({ reminderId }) => deletedIds.has(reminderId) || knownRecords.get(reminderId)?.deleted)
     .map(completion => completion.id);
 }
 
@@ -72,7 +72,9 @@ export function applyServerUpdate(
         return [];
       }
       const knownRecords = selectServerRecords(getState());
-      const newRecords = records.filter(record => isNewVersion(record, knownRecords[record.id]));
+      const newRecords = records.filter(record =>
+        isNewVersion(record, knownRecords.get(record.id)),
+      );
       const orphanedIds = getOrphanedCompletionIds(newRecords, knownRecords);
       const update: ServerUpdate = {
         records: newRecords,

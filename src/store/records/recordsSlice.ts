@@ -1,8 +1,16 @@
-import { createSelector, createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type Draft,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
-import keyBy from 'lodash/keyBy';
-import mapValues from 'lodash/mapValues';
-import type { RecordsById, SyncedRecord } from '../../domain/records/syncedRecord';
+import {
+  indexRecords,
+  type RecordsById,
+  type SyncedRecord,
+} from '../../domain/records/syncedRecord';
 import { applyOps } from '../../sync/applyOps';
 import { isUserChange, type PendingOp } from '../../sync/pendingOp';
 import type { CacheContents } from '../../sync/recordCache';
@@ -23,15 +31,24 @@ export interface ServerUpdate {
   settledOpIds: string[];
 }
 
-const initialState: RecordsState = { serverRecords: {}, pendingOps: [], pendingRecords: {} };
+const initialState: RecordsState = freezeState({
+  serverRecords: new Map(),
+  pendingOps: [],
+  pendingRecords: new Map(),
+});
 
 function getRecord(state: RecordsState, id: string): SyncedRecord | undefined {
-  return state.pendingRecords[id] ?? state.serverRecords[id];
+  return state.pendingRecords.get(id) ?? state.serverRecords.get(id);
 }
 
 /** Reading thousands of records through an Immer draft would create a proxy for each one. */
-function getPlainState(draft: RecordsState): RecordsState {
+function getPlainState(draft: Draft<RecordsState>): RecordsState {
   return original(draft) ?? draft;
+}
+
+/** Immer visits every record of a returned state, unless that state is already frozen. */
+function freezeState(state: RecordsState): RecordsState {
+  return Object.freeze(state);
 }
 
 export const recordsSlice = createSlice({
@@ -40,28 +57,22 @@ export const recordsSlice = createSlice({
   reducers: {
     localDataLoaded(_draft, action: PayloadAction<CacheContents & { pendingOps: PendingOp[] }>) {
       const { records, pendingOps } = action.payload;
-      const serverRecords = keyBy(records, 'id');
-      return {
-        // A shallow freeze keeps Immer from visiting every record.
-        serverRecords: Object.freeze(serverRecords),
-        pendingOps,
-        pendingRecords: applyOps(pendingOps, id => serverRecords[id]),
-      };
+      const serverRecords = indexRecords(records);
+      const pendingRecords = applyOps(pendingOps, id => serverRecords.get(id));
+      return freezeState({ serverRecords, pendingOps, pendingRecords });
     },
     opsQueued(draft, { payload: ops }: PayloadAction<PendingOp[]>) {
       const state = getPlainState(draft);
-      return {
-        ...state,
-        pendingOps: [...state.pendingOps, ...ops],
-        pendingRecords: { ...state.pendingRecords, ...applyOps(ops, id => getRecord(state, id)) },
-      };
+      const pendingRecords = new Map(state.pendingRecords);
+      applyOps(ops, id => getRecord(state, id)).forEach((record, id) =>
+        pendingRecords.set(id, record),
+      );
+      return freezeState({ ...state, pendingOps: [...state.pendingOps, ...ops], pendingRecords });
     },
     opRefused(draft, { payload: refusedOp }: PayloadAction<PendingOp>) {
       const state = getPlainState(draft);
-      return {
-        ...state,
-        pendingOps: state.pendingOps.map(op => (op.id === refusedOp.id ? refusedOp : op)),
-      };
+      const pendingOps = state.pendingOps.map(op => (op.id === refusedOp.id ? refusedOp : op));
+      return freezeState({ ...state, pendingOps });
     },
     serverUpdateReceived(draft, { payload: update }: PayloadAction<ServerUpdate>) {
       const state = getPlainState(draft);
@@ -69,19 +80,14 @@ export const recordsSlice = createSlice({
         const shownRecord = getRecord(state, record.id);
         return shownRecord && isEqual(shownRecord, record) ? shownRecord : record;
       };
-      const serverRecords = {
-        ...state.serverRecords,
-        ...keyBy(update.records.map(keepIdentity), 'id'),
-      };
-      update.evictedRecordIds.forEach(id => delete serverRecords[id]);
+      const serverRecords = new Map(state.serverRecords);
+      update.records.forEach(record => serverRecords.set(record.id, keepIdentity(record)));
+      update.evictedRecordIds.forEach(id => serverRecords.delete(id));
       const settledOpIds = new Set(update.settledOpIds);
       const pendingOps = state.pendingOps.filter(op => !settledOpIds.has(op.id));
-      const pendingRecords = applyOps(pendingOps, id => serverRecords[id]);
-      return {
-        serverRecords: Object.freeze(serverRecords),
-        pendingOps,
-        pendingRecords: mapValues(pendingRecords, keepIdentity),
-      };
+      const changedRecords = applyOps(pendingOps, id => serverRecords.get(id));
+      const pendingRecords = indexRecords(Array.from(changedRecords.values(), keepIdentity));
+      return freezeState({ serverRecords, pendingOps, pendingRecords });
     },
   },
   extraReducers: builder => builder.addCase(sessionEnded, () => initialState),

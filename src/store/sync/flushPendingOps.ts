@@ -22,7 +22,9 @@ const MAX_OPS_PER_TRANSACTION = 20;
 function selectOpItemName(state: RootState, op: PendingOp): string | null {
   const itemId = op.reminderId ?? op.recordId;
   // After a pending delete, only the server's record still has the name.
-  const item = [selectRecordById(state, itemId), selectServerRecords(state)[itemId]].find(isItem);
+  const item = [selectRecordById(state, itemId), selectServerRecords(state).get(itemId)].find(
+    isItem,
+  );
   return item ? getItemName(item) : null;
 }
 
