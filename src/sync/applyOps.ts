@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import type { Completion } from '../domain/items/completion';
 import { applyCompletion, resetStaleDoneState, revertCompletion } from '../domain/items/doneState';
 import type { Reminder } from '../domain/items/reminder';
@@ -7,6 +8,7 @@ import {
   type RecordsById,
   type SyncedRecord,
 } from '../domain/records/syncedRecord';
+import type { Settings } from '../domain/settings/settings';
 import { createTombstone, getNextTimestamp, mergeRecord } from './mergeRecord';
 import type { Op } from './pendingOp';
 
@@ -20,6 +22,36 @@ function mergeReminder(
   const merged = mergeRecord(reminder, changes, timestamp);
   const isSnoozeOfPastCycle = changes.snooze && merged.snooze?.lastDoneAt !== reminder.lastDoneAt;
   return isSnoozeOfPastCycle ? reminder : resetStaleDoneState(reminder, merged);
+}
+
+/** A language that the user chose wins over a device's language, whichever was written last. */
+function mergeSettings(
+  settings: SyncedRecord & Settings,
+  changes: Record<string, unknown>,
+  timestamp: number,
+): SyncedRecord {
+  if (settings.isLanguageChosen && changes.isLanguageChosen === false) {
+    return mergeRecord(settings, omit(changes, 'language', 'isLanguageChosen'), timestamp);
+  }
+  if (!settings.isLanguageChosen && changes.isLanguageChosen === true) {
+    return mergeRecord(settings, changes, getNextTimestamp(settings, timestamp));
+  }
+  return mergeRecord(settings, changes, timestamp);
+}
+
+function mergeUpdate(
+  record: SyncedRecord & { deleted: false },
+  changes: Record<string, unknown>,
+  timestamp: number,
+): SyncedRecord {
+  switch (record.type) {
+    case 'reminder':
+      return mergeReminder(record, changes, timestamp);
+    case 'settings':
+      return mergeSettings(record, changes, timestamp);
+    default:
+      return mergeRecord(record, changes, timestamp);
+  }
 }
 
 function mergeDone(reminder: Reminder, completion: Completion, timestamp: number): Reminder {
@@ -42,9 +74,7 @@ function getRecordWrite(op: Op, record: SyncedRecord | undefined): SyncedRecord 
   if (op.op === 'delete') {
     return createTombstone(record, op.timestamp);
   }
-  const merged = isReminder(record)
-    ? mergeReminder(record, op.payload, op.timestamp)
-    : mergeRecord(record, op.payload, op.timestamp);
+  const merged = mergeUpdate(record, op.payload, op.timestamp);
   return merged === record ? null : merged;
 }
 

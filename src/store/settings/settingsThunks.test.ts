@@ -1,14 +1,22 @@
-import { buildSettings } from '../../../tests/support/builders';
+import { buildSettings, NOW } from '../../../tests/support/builders';
 import {
   createTestPhone,
   createTestStore,
   startSyncedSession,
 } from '../../../tests/support/createTestStore';
 import { createTestDevice } from '../../../tests/support/testDevice';
-import { flushMicrotasks, getLiveRecords } from '../../../tests/support/testPhones';
+import {
+  createTwoPhones,
+  flushMicrotasks,
+  getLiveRecords,
+  reconnectPhones,
+} from '../../../tests/support/testPhones';
+import { HOUR_MS } from '../../domain/dates/durations';
 import type { DeviceLocale } from '../../domain/settings/settings';
 import { selectLanguage, selectSettings } from './settingsSelectors';
-import { adjustUrgentDays, updateSettings } from './settingsThunks';
+import { adjustUrgentDays, saveDeviceLocale, updateSettings } from './settingsThunks';
+
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
 
 function createDeviceWithLocale(locale: Partial<DeviceLocale>) {
   const device = createTestDevice();
@@ -51,6 +59,23 @@ it.each([
     expect(getLiveRecords(phone, 'settings')).toMatchObject([{ language: expected }]);
   },
 );
+
+it.each([
+  ['first', ['phoneA', 'phoneB']],
+  ['last', ['phoneB', 'phoneA']],
+])('keeps a chosen language that syncs %s against a later device language', async (_, order) => {
+  const phones = await createTwoPhones({ isOnline: false });
+  const { phoneA, phoneB } = phones;
+  await phoneA.store.dispatch(updateSettings({ language: 'en', isLanguageChosen: true }));
+  phoneB.setNow(NOW + HOUR_MS);
+  phoneB.services.device.locale = { language: 'sr', timezone: 'Europe/Belgrade' };
+  phoneB.triggerForeground();
+  await phoneB.store.dispatch(saveDeviceLocale());
+
+  await reconnectPhones(...order.map(name => phones[name]));
+
+  expect(selectLanguage(phoneB.store.getState())).toBe('en');
+});
 
 it('saves a changed time zone on the next launch', async () => {
   const phone = await createTestStore({ isOnline: false });
