@@ -2,6 +2,8 @@ import { createTestStore } from '../../../tests/support/createTestStore';
 import { endSession } from '../session/sessionThunks';
 import { entryTextChanged, selectEntryText } from './entrySlice';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 describe('entrySlice', () => {
   it.each([
     ['clears the text on sign-out', true, ''],

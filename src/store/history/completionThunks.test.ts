@@ -14,6 +14,8 @@ import { snoozeReminder, updateReminder } from '../items/itemThunks';
 import { markDone, removeCompletion, updateCompletionNote } from './completionThunks';
 import { selectCompletions } from './historySelectors';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const reminder = buildReminder({ intervalDays: 30, lastDoneAt: '2027-02-01' });
 const { id } = reminder;
 

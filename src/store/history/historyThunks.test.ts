@@ -14,6 +14,8 @@ import { markDone, removeCompletion, updateCompletionNote } from './completionTh
 import { selectHistory } from './historySelectors';
 import { fetchAllCompletions, loadCompletions, loadMoreCompletions } from './historyThunks';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const reminder = buildReminder();
 const { id } = reminder;
 

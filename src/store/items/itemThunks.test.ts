@@ -31,6 +31,8 @@ import {
   updateReminder,
 } from './itemThunks';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const reminder = buildReminder({ lastDoneAt: '2027-02-08' });
 const { id } = reminder;
 

@@ -16,6 +16,8 @@ import {
   sortOrderChanged,
 } from './listSlice';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const tyres = buildReminderDueIn(-1, 'Tyres');
 const items = [buildReminderDueIn(12, 'Boiler'), tyres, buildReminderDueIn(3, 'Filter')];
 

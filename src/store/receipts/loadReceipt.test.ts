@@ -9,6 +9,8 @@ import { ReceiptError } from '../../domain/receipts/ReceiptError';
 import { endSession } from '../session/sessionThunks';
 import { loadReceipt } from './loadReceipt';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const LINK_REFUSED = new ReceiptError('linkRefused', 'the download returned status 403');
 
 async function createPhone() {

@@ -21,6 +21,8 @@ import { loadReceipt } from './loadReceipt';
 import { readReceiptIndex } from './receiptIndex';
 import { shareProof } from './shareProof';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 let phone: TestPhone;
 let warranty: Warranty;
 let originalKey: string;

@@ -15,6 +15,8 @@ import { endSession } from '../session/sessionThunks';
 import { applyServerUpdate } from './applyServerUpdate';
 import { selectPendingOps } from './recordsSlice';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const reminder = buildReminder();
 const receiveSnapshot = applyServerUpdate(TEST_USER_ID, { records: [{ ...reminder }] });
 

@@ -30,6 +30,8 @@ import { selectSettings } from '../settings/settingsSelectors';
 import { selectSession } from './sessionSlice';
 import { endSession, restoreSession, startSession } from './sessionThunks';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const OTHER_USER = { ...TEST_USER, id: 'other-user' };
 const reminder = buildReminder();
 const warranty = buildWarranty();

@@ -4,6 +4,8 @@ import { entryTextChanged, selectEntryText } from '../entry/entrySlice';
 import { endSession, startSession } from '../session/sessionThunks';
 import { restoreSharedText, sharedTextReceived } from './sharedText';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const SHARED_TEXT = 'bought a kettle';
 
 async function getEntryTextAfterRelaunch(services) {

@@ -32,6 +32,8 @@ import { selectSettings } from '../settings/settingsSelectors';
 import { updateSettings } from '../settings/settingsThunks';
 import { startSession } from '../session/sessionThunks';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const reminder = buildReminder({ lastDoneAt: '2027-02-01' });
 const { id } = reminder;
 

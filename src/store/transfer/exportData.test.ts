@@ -8,6 +8,8 @@ import { exportText, importText } from '../../../tests/support/transferPhone';
 import { fetchAllCompletions } from '../history/historyThunks';
 import { selectItems } from '../items/itemSelectors';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 const ESCAPED_TEXTS = ['=1+1', '+381 11 123', '-20%', '@home', "'=1+1", '007', '356789012345678'];
 
 async function copyToEmptyAccount(options, format) {

@@ -16,6 +16,8 @@ import { selectItems } from '../items/itemSelectors';
 import { deleteItem, updateWarranty } from '../items/itemThunks';
 import { previewImport, readDocument } from './importThunks';
 
+jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+
 function getNames(store) {
   return selectItems(store.getState()).map(getItemName).sort();
 }
