@@ -61,7 +61,7 @@ export function isWarrantyText(text: TokenizedText, today: CalendarDate): boolea
     length?.endIndex === tokens.length && dates.at(-1)?.endIndex === length.startIndex;
   const weakEvidence = [
     hasPastDate || endsWithDateAndLength,
-    length?.value.unit === 'months' || length?.value.unit === 'years',
+    length?.value?.unit === 'months' || length?.value?.unit === 'years',
     length !== undefined && containsTag(tokens, 'warrantyModifier'),
     containsTag(tokens, 'acquisition'),
     containsTag(tokens, 'new'),

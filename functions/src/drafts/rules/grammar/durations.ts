@@ -73,8 +73,11 @@ export function parseDuration(cursor: TokenCursor): Duration | undefined {
   return sum ?? duration;
 }
 
-/** "a few days", "2-3 weeks", "dva tri meseca", "4 to 6 weeks": a duration with no single value. */
+/** "a few days", "2-3 weeks", "dva tri meseca", "over a year": a duration with no single value. */
 export function parseVagueDuration(cursor: TokenCursor): true | undefined {
+  if (cursor.accept('bound')) {
+    return parseDuration(cursor) ? true : undefined;
+  }
   cursor.accept('article');
   if (parseNumber(cursor) !== undefined) {
     cursor.accept('to', 'or');

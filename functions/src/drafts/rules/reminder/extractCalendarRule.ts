@@ -7,8 +7,8 @@ import type { Frequency } from '../grammar/frequencies';
 import { parseOrdinal } from '../grammar/numbers';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases } from '../tokens/phrases';
-import { getClauseBefore } from '../tokens/segments';
-import { consumeTagged, hasTag, type TokenizedText } from '../tokens/token';
+import { getClauseAfter, getClauseBefore } from '../tokens/segments';
+import { consumeTagged, hasTag, type Token, type TokenizedText } from '../tokens/token';
 
 function getRuleInterval(period: Duration): Omit<CalendarRule, 'startDate'> | undefined {
   if (period.unit === 'months' || period.unit === 'years') {
@@ -18,10 +18,12 @@ function getRuleInterval(period: Duration): Omit<CalendarRule, 'startDate'> | un
   return Number.isInteger(weekCount) ? { interval: weekCount, unit: 'weeks' } : undefined;
 }
 
-/** Consumes "on 5 March" or "starting Monday". An end date, "until June 5", stays in the name. */
+/** Consumes "on 5 March" or "starting Monday". "Until June 5" and "next week" stay in the name. */
 function extractStartDate(text: TokenizedText): DateExpression | undefined {
   const date = findPhrases(text, parseDate).find(
-    ({ value, tokens }) => value.kind === 'dayOfMonth' || !hasTag(tokens[0], 'expiry'),
+    ({ value, tokens }) =>
+      value.kind !== 'undetermined' &&
+      (value.kind === 'dayOfMonth' || !hasTag(tokens[0], 'expiry')),
   );
   if (date) {
     consumeTagged(getClauseBefore(text.tokens, date.startIndex).slice(-2), 'start');
@@ -42,7 +44,15 @@ function resolveAnchor(anchor: DateExpression, today: CalendarDate): CalendarDat
   return resolveDate({ ...anchor, day }, today, isInCurrentMonth ? 'future' : 'past');
 }
 
-/** True for "the 1st and 15th" and "weekly Mon Wed Fri", which have no single interval. */
+/** True for "except Sundays" and "osim vikenda". */
+function excludesDays(tokens: Token[]): boolean {
+  return tokens
+    .filter(token => hasTag(token, 'except'))
+    .flatMap(({ index }) => getClauseAfter(tokens, index))
+    .some(token => token.weekday || token.recurringWeekday || hasTag(token, 'weekend'));
+}
+
+/** True for "the 1st and 15th", "weekly Mon Wed Fri" and "daily except Sunday": no single interval. */
 export function hasSeveralDays(text: TokenizedText, { anchor }: Frequency): boolean {
   const dates = [anchor, ...findPhrases(text, parseDate).map(date => date.value)];
   const weekdays = dates.flatMap(date => (date?.kind === 'weekday' ? [date.weekday] : []));
@@ -52,7 +62,11 @@ export function hasSeveralDays(text: TokenizedText, { anchor }: Frequency): bool
       [startIndex - 1, endIndex].some(index => hasTag(text.tokens[index], 'and')),
     )
     .map(ordinal => ordinal.value);
-  return new Set(weekdays).size > 1 || new Set([...days, ...listedDays]).size > 1;
+  return (
+    excludesDays(text.tokens) ||
+    new Set(weekdays).size > 1 ||
+    new Set([...days, ...listedDays]).size > 1
+  );
 }
 
 /** Returns the fixed dates of a repetition that names a day: "every Tuesday", "svakog 1. u mesecu". */

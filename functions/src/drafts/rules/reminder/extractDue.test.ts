@@ -12,6 +12,8 @@ describe('the due date', () => {
     ['call bank 3 days before apr 20', '2027-04-17'],
     ['za dve nedelje u petak frizer', '2027-03-26'],
     ['call the plumber not today but tomorrow', '2027-03-11'],
+    ['call mum friday or text her', '2027-03-12'],
+    ['dentist tomorrow at 3pm no wait 4pm', '2027-03-11'],
     ['idem na more na 10 dana 5. jula', '2027-07-05'],
     ['return the shoes I bought yesterday by mar 30', '2027-03-30'],
     ['u nedelju ručak kod babe', '2027-03-14'],
@@ -38,6 +40,10 @@ describe('the due date', () => {
     'sledeće nedelje zvati majstora',
     'za par dana zvati majstora',
     'zubar 31.4.2027.',
+    'dentist tuesday or wednesday',
+    'dentist friday, actually monday',
+    'call the bank after friday at 5pm',
+    'zvati banku za dan dva',
   ])('of "%s" is missing', async text => {
     expect((await parseWithRules(text)).missing).toEqual(['dueDate']);
   });

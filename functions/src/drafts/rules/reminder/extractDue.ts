@@ -2,9 +2,10 @@ import inRange from 'lodash/inRange';
 import type { Moment } from 'moment';
 import { parseCalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import { type DeviceTime, formatDateTime } from '../../deviceTime';
-import { type DateExpression, isPastDate, resolveDate } from '../dateExpression';
+import { type DateExpression, isPastDate, resolveDate, UNDETERMINED_DATE } from '../dateExpression';
 import { type Duration, isCalendarUnit } from '../duration';
 import { parseDuration } from '../grammar/durations';
+import { hasAlternative } from '../grammar/hasAlternative';
 import { parseDate } from '../grammar/parseDate';
 import type { TimeExpression } from '../grammar/parseTime';
 import { consumeFirst, consumePhrase } from '../tokens/phrases';
@@ -58,10 +59,17 @@ function parseLeadTime(cursor: TokenCursor): Duration | undefined {
   return cursor.accept('before') ? duration : undefined;
 }
 
-/** Of several dates, one that is past, vague or follows "for" usually describes the task. */
+/**
+ * Of several dates, one that is past, vague or follows "for" usually describes the task. "Not
+ * today", "after Friday" and "Monday or Tuesday" determine no date, and stay in the name.
+ */
 function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpression | undefined {
-  const dates = findSchedulePhrases(text, parseDate).filter(
-    date => !hasTag(text.tokens[date.startIndex - 1], 'negation'),
+  const statedDates = findSchedulePhrases(text, parseDate);
+  if (statedDates.length === 0) {
+    return undefined;
+  }
+  const dates = statedDates.filter(
+    date => !hasTag(text.tokens[date.startIndex - 1], 'negation', 'except', 'after'),
   );
   const upcoming = dates.filter(
     ({ value }) => value.kind !== 'undetermined' && !isPastDate(value, today),
@@ -70,7 +78,10 @@ function extractDate(text: TokenizedText, { date: today }: DeviceTime): DateExpr
     hasTag(text.tokens[date.startIndex - 1], 'command', 'followUp'),
   );
   const direct = upcoming.find(date => !hasTag(date.tokens[0], 'for'));
-  return consumePhrase(announced ?? direct ?? upcoming[0] ?? dates[0]);
+  const dueDate = announced ?? direct ?? upcoming[0] ?? dates[0];
+  return dueDate && !hasAlternative(text.tokens, dueDate)
+    ? consumePhrase(dueDate)
+    : UNDETERMINED_DATE;
 }
 
 /** Returns `time` on `date`, or its next occurrence when the text has no date. */

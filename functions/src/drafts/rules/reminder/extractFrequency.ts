@@ -1,11 +1,14 @@
+import uniq from 'lodash/uniq';
 import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import { isPastDate } from '../dateExpression';
+import { convertToDays } from '../duration';
 import {
   type Frequency,
   parseExplicitFrequency,
   parseFrequencyWord,
   parseInterval,
 } from '../grammar/frequencies';
+import { hasAlternative } from '../grammar/hasAlternative';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
 import {
@@ -55,14 +58,20 @@ function isEventLength(
   );
 }
 
-/** Consumes a phrase that states a repetition only in some contexts: "na 10 dana", "quarterly". */
-function extractImplicitFrequency(text: TokenizedText, today: CalendarDate): Frequency | undefined {
-  const [interval] = findPhrases(text, parseInterval);
-  if (interval && !isEventLength(text, interval, today)) {
-    return consumePhrase(interval);
+/** Returns the phrases that state a repetition only in some contexts: "na 10 dana", "quarterly". */
+function findImplicitFrequencies(text: TokenizedText, today: CalendarDate): Phrase<Frequency>[] {
+  const intervals = findPhrases(text, parseInterval);
+  if (intervals[0] && !isEventLength(text, intervals[0], today)) {
+    return intervals;
   }
   const word = findPhrases(text, parseFrequencyWord).at(-1);
-  return word && !isDescriptive(text, word, today) ? consumePhrase(word) : undefined;
+  return word && !isDescriptive(text, word, today) ? [word] : [];
+}
+
+/** True for "every 3 days in summer, every 10 days in winter". */
+function hasSeveralPeriods(phrases: Phrase<Frequency>[]): boolean {
+  const periods = phrases.flatMap(({ value }) => value.period ?? []);
+  return uniq(periods.map(convertToDays)).length > 1;
 }
 
 /** Consumes the repetition phrases. Returns undefined when the text states no repetition. */
@@ -72,10 +81,19 @@ export function extractFrequency(text: TokenizedText, today: CalendarDate): Freq
   const anchored = phrases.find(phrase => phrase.value.anchor)?.value;
 
   // In "every 2 weeks on Mondays", the phrase without the anchor has the period.
-  const frequency =
-    phrases.find(phrase => !phrase.value.anchor)?.value ?? extractImplicitFrequency(text, today);
-
+  const explicitPeriods = phrases.filter(phrase => !phrase.value.anchor);
+  const periods =
+    explicitPeriods.length > 0 ? explicitPeriods : findImplicitFrequencies(text, today);
+  periods.forEach(consumePhrase);
   consumeTagged(text.tokens, 'repeat');
+  if (
+    hasSeveralPeriods(periods) ||
+    [...phrases, ...periods].some(phrase => hasAlternative(text.tokens, phrase))
+  ) {
+    return {};
+  }
+
+  const frequency = periods[0]?.value;
   const isRepeating = frequency || anchored || containsTag(text.tokens, 'repeat');
   return isRepeating
     ? { period: (frequency ?? anchored)?.period, anchor: anchored?.anchor }

@@ -1,6 +1,12 @@
 import takeWhile from 'lodash/takeWhile';
 import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
-import { type DateExpression, isFutureDate, isPastDate } from '../dateExpression';
+import {
+  type DateExpression,
+  isFutureDate,
+  isPastDate,
+  UNDETERMINED_DATE,
+} from '../dateExpression';
+import { hasAlternative } from '../grammar/hasAlternative';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
 import { getClauseAfter, getSegmentAfter, getSegmentBefore } from '../tokens/segments';
@@ -87,8 +93,10 @@ export function extractLastDone(
       (hasExplicitMarker(text, date) || (isRepeating && isCompletionDate(text, date, today))) &&
       !isFutureDate(date.value, today),
   );
-  if (lastDone) {
-    consumeContext(text, lastDone);
+  if (!lastDone) {
+    return undefined;
   }
-  return consumePhrase(lastDone);
+  consumeContext(text, lastDone);
+  consumePhrase(lastDone);
+  return hasAlternative(text.tokens, lastDone) ? UNDETERMINED_DATE : lastDone.value;
 }

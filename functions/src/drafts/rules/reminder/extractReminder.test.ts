@@ -8,6 +8,8 @@ describe('the interval', () => {
     ['clean oven every month and a half', 45],
     ['evry 2 weks clean the aquarium', 14],
     ['oil change every 6 months or 5000 miles', 180],
+    ['oil change every 6 months or at 5000 miles', 180],
+    ['water plants every 3 days except the cactus', 3],
     ['filter za vodu na svakih 30 dana', 30],
     ['svaki treci dan zaliti orhideju', 3],
     ['jednom u dve nedelje promeniti posteljinu', 14],
@@ -28,6 +30,16 @@ describe('the interval', () => {
     'na svaka 2-3 meseca oprati zavese',
     'antibiotik na 8 sati',
   ])('of "%s" is missing, since no whole number of days fits', async text => {
+    expect((await parseWithRules(text)).missing).toEqual(['intervalDays']);
+  });
+
+  it.each([
+    'filter every 4 weeks no wait 5 weeks',
+    'filter every month or two',
+    'zalivati leti na 3 dana zimi na 10 dana',
+    'pills daily except sunday',
+    'teretana svaki dan osim vikenda',
+  ])('of "%s" is missing, since the text gives no single one', async text => {
     expect((await parseWithRules(text)).missing).toEqual(['intervalDays']);
   });
 
@@ -103,6 +115,7 @@ describe('the name', () => {
     ['send thank you cards on sunday', 'Send thank you cards'],
     ['report lost card tomorrow', 'Report lost card'],
     ['change lenses every 30 days starting apr 1', 'Change lenses starting apr 1'],
+    ['filter every 2 months starting next week', 'Filter starting next week'],
     ['vitamin A daily', 'Vitamin A'],
     ['iPad backup (photos) weekly', 'iPad backup (photos)'],
     ['godišnji odmor 15. jula', 'Godišnji odmor'],

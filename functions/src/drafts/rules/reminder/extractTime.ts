@@ -1,3 +1,4 @@
+import { hasAlternative } from '../grammar/hasAlternative';
 import { parseTime, type TimeExpression } from '../grammar/parseTime';
 import { consumeFirst, consumePhrase } from '../tokens/phrases';
 import { containsTag, type TokenizedText } from '../tokens/token';
@@ -25,7 +26,8 @@ function inferDayPart({ tokens }: TokenizedText, time: TimeExpression): DayPart 
 /** Consumes the time of day and the part of the day, which may stand apart: "tonight … at 8". */
 export function extractTime(text: TokenizedText): { time?: TimeExpression; dayPart?: DayPart } {
   const times = findSchedulePhrases(text, parseTime);
-  const time = consumePhrase(times.find(({ value }) => value.isExplicit) ?? times[0]);
+  const phrase = times.find(({ value }) => value.isExplicit) ?? times[0];
+  const time = phrase && !hasAlternative(text.tokens, phrase) ? consumePhrase(phrase) : undefined;
   consumeFirst(text, parseDayPart);
   const dayPart = text.tokens.find(token => token.isConsumed && token.dayPart)?.dayPart;
   return {

@@ -72,6 +72,9 @@ export const ENGLISH = {
     article: 'a, an, the',
     and: 'and, &',
     or: 'or',
+    /** Retracts the value before it. */
+    correction: 'no wait, wait no, no sorry, actually, i mean, or rather, scratch that',
+    except: 'except, excluding, apart from, but not',
     of: 'of',
     plus: 'plus, +',
     preposition: 'at, in, on, for, from, with, w, by, to, of, via, under, since, @',
@@ -94,6 +97,8 @@ export const ENGLISH = {
     addedHalf: '',
     quarter: 'quarter',
     few: 'few, several, some',
+    /** Makes the duration after it a limit. */
+    bound: 'over, more than, less than, almost, nearly',
     approximate: 'about, around, approx, roughly, like, exactly, ~',
     ordinalSuffix: 'st, nd, rd, th',
     /** A unit that means one of itself without a number. */
@@ -125,7 +130,7 @@ export const ENGLISH = {
       last day of this month, month end`,
     periodEnd: 'last day, end',
     season: 'spring, summer, autumn, fall, winter, christmas, easter',
-    weekend: 'weekend',
+    weekend: 'weekend, weekends',
     vagueDate: `later, soon, sometime, someday, at some point, recently, the other day, a while ago,
       a while back, ages ago, black friday, cyber monday, good friday, easter monday, easter sunday`,
     /** Introduces the due date after an earlier event: "changed today, again in 3 months". */
@@ -141,7 +146,7 @@ export const ENGLISH = {
     eveningEvent: 'dinner, supper, drinks, cinema, concert, theatre',
 
     // Recurrence
-    every: 'every, each, evry, evey, ev, every single',
+    every: 'every, each, evry, evey, evrey, ev, every single',
     /** Means "every" only directly before a duration. */
     intervalPrefix: '',
     per: 'per',

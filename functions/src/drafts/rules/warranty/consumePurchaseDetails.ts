@@ -43,6 +43,14 @@ export function consumePurchaseDetails(text: TokenizedText, lengthTokens: Token[
 
   const warrantyTokens = tokens.filter(token => hasTag(token, 'warranty'));
   [...warrantyTokens, ...lengthTokens].forEach(token => consumeModifiers(tokens, token));
-  consumeTagged(tokens, 'warranty', 'purchase', 'acquisition', 'receipt', 'purchaseDetail');
+  consumeTagged(
+    tokens,
+    'warranty',
+    'purchase',
+    'acquisition',
+    'receipt',
+    'purchaseDetail',
+    'correction',
+  );
   consumeAsides(tokens);
 }

@@ -12,6 +12,7 @@ import {
   type TokenizedText,
 } from '../tokens/token';
 import { extractStore } from './extractStore';
+import { findTrailingRetailer } from './findTrailingRetailer';
 import { extractLabelled, listNounPhrases } from './nounPhrases';
 
 const MAX_STORE_WORD_COUNT = 3;
@@ -30,6 +31,7 @@ function isStoreName(tokens: Token[], phrase: Token[]): boolean {
   return (
     phrase.length <= MAX_STORE_WORD_COUNT &&
     !isComplement &&
+    !containsTag(phrase, 'or') &&
     phrase.every(token => !/\d/.test(token.text) && !isFunctionWord(token) && !token.unit) &&
     (isCapitalized(phrase[0]) || !usesCapitals)
   );
@@ -47,12 +49,18 @@ function isSender(tokens: Token[], phrase: Token[]): boolean {
   );
 }
 
-/** English puts a brand before its noun, so the name after it in "Bosch drill Screwfix" is a store. */
-function splitTrailingStore({ language }: TokenizedText, phrase: Token[]): ProductAndStore {
+/**
+ * A name after the product is a store when it is a known retailer, or when the brand is already
+ * named: "bought a Bosch drill Toolbox". In "laptop Lenovo" it stays in the product.
+ */
+function splitTrailingStore(phrase: Token[]): ProductAndStore {
+  const retailer = findTrailingRetailer(phrase);
+  if (retailer) {
+    return { product: phrase.slice(0, -retailer.length), store: retailer };
+  }
   const store = takeRightWhile(phrase, token => isCapitalized(token) && !/\d/.test(token.text));
   const product = phrase.slice(0, phrase.length - store.length);
-  const hasBrand =
-    language === 'en' || product.some(token => token.index > 0 && isCapitalized(token));
+  const hasBrand = product.some(token => token.index > 0 && isCapitalized(token));
   const followsNoun = isPlainWord(product.at(-1)) && /^\p{Ll}+$/u.test(product.at(-1)?.text ?? '');
   return store.length > 0 && hasBrand && followsNoun ? { product, store } : { product: phrase };
 }
@@ -77,5 +85,5 @@ export function extractProductAndStore(text: TokenizedText): ProductAndStore {
   const separateStore = otherPhrases.findLast(phrase => isStoreName(tokens, phrase));
   return separateStore
     ? { product: firstPhrase, store: separateStore }
-    : splitTrailingStore(text, firstPhrase);
+    : splitTrailingStore(firstPhrase);
 }

@@ -1,6 +1,7 @@
 import partition from 'lodash/partition';
 import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
 import { type DateExpression, resolveDate } from '../dateExpression';
+import { hasAlternative } from '../grammar/hasAlternative';
 import { parseDate } from '../grammar/parseDate';
 import { consumePhrase, findPhrases, type Phrase } from '../tokens/phrases';
 import { getClauseBefore } from '../tokens/segments';
@@ -25,8 +26,9 @@ export function extractPurchaseDates(text: TokenizedText, today: CalendarDate): 
   const candidates = otherDates.filter(date => !containsTag(getClause(date).slice(-3), 'delivery'));
   const purchase =
     candidates.find(date => containsTag(getClause(date), 'purchase', 'receipt')) ?? candidates[0];
+  const isDetermined = purchase && !hasAlternative(text.tokens, purchase);
   return {
-    purchaseDate: resolveDate(purchase?.value, today, 'past'),
+    purchaseDate: isDetermined ? resolveDate(purchase.value, today, 'past') : undefined,
     expiryDate: resolveDate(expiries[0]?.value, today, 'future'),
   };
 }

@@ -13,6 +13,12 @@ describe('the product and store', () => {
     ['usisivač kupljen u Mi Store', 'Usisivač', 'Mi Store'],
     ['kupila sam mašinu za kafu za 45000 din', 'Mašina za kafu', undefined],
     ['frižider Gorenje 5.3.2026. garancija 5 godina', 'Frižider Gorenje', undefined],
+    ['laptop Gigatron garancija 2 godine', 'Laptop', 'Gigatron'],
+    ['mattress john lewis 10 year guarantee', 'Mattress', 'John lewis'],
+    ['bought a Bosch drill Toolbox', 'Bosch drill', 'Toolbox'],
+    ['laptop Lenovo garancija 2 godine', 'Laptop Lenovo', undefined],
+    ['washing machine Bosch 2 year warranty', 'Washing machine Bosch', undefined],
+    ['amazon echo 1 year warranty', 'Amazon echo', undefined],
     ['gume Michelin 205/55 R16 kupljene 2.11.2026', 'Gume Michelin 205/55 R16', undefined],
   ])('of "%s" are %s and %s', async (text, product, store) => {
     const { fields } = await parseWithRules(text);
@@ -30,6 +36,10 @@ describe('the purchase date', () => {
     ['tv 2/28/27 2 yr warrenty', '2027-02-28'],
     ['kupio nov frižider 5.1.2027. garancija 5 godina', '2027-01-05'],
     ['kupili smo klimu 5. februara prošle godine', '2026-02-05'],
+    ['tv kupljen u nedelju garancija 2 godine', '2027-03-07'],
+    ['tv kupljen prošle nedelje', undefined],
+    ['tv bought monday or tuesday', undefined],
+    ['tv bought over a year ago', undefined],
     ['AirPods bought 03/04/2026 1 year warranty', undefined],
     ['laptop garancija 2 godine istekla 10.1.2026.', undefined],
     ['bought a kettle last week', undefined],
@@ -53,6 +63,8 @@ describe('the length', () => {
     ['TV garancija 2 godine plus jos 3 godine', 5, 'years'],
     ['iPhone 15 godinu dana garancije', 1, 'years'],
     ['veš mašina 2+3 godine garancije', 5, 'years'],
+    ['popravka garancija nedelju dana', 7, 'days'],
+    ['frižider 10 god na kompresor garancija 2 god na ostalo', 2, 'years'],
     ['dvogodišnja garancija na mikser', 2, 'years'],
   ])('of "%s" is %i %s', async (text, lengthValue, lengthUnit) => {
     expect((await parseWithRules(text)).fields).toMatchObject({ lengthValue, lengthUnit });
@@ -66,6 +78,11 @@ describe('the length', () => {
     'bojler ima jos 6 meseci garancije',
     'TV has 6 months warranty left',
     'telefon kupljen juče, ugovor na 24 meseca',
+    'tv kupljen u nedelju',
+    'tv kupljen prošli mesec',
+    'tv kupljen pre više od godinu dana',
+    'tv garancija 2 ili 3 godine',
+    'washer motor 10 years warranty 2 years',
   ])('of "%s" is missing', async text => {
     expect((await parseWithRules(text)).missing).toContain('lengthValue');
   });

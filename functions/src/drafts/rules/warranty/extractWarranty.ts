@@ -49,6 +49,6 @@ export function extractWarranty(text: TokenizedText, today: CalendarDate): Extra
     product: formatName(getNominativeProduct(text, product)),
     store: formatName(getNominativeStore(text, store)),
     purchaseDate,
-    ...(length ? convertToLength(length.value) : measureLength(purchaseDate, expiryDate)),
+    ...(length?.value ? convertToLength(length.value) : measureLength(purchaseDate, expiryDate)),
   };
 }
