@@ -4,6 +4,7 @@ import { type CalendarDate, calendarDateSchema } from '../dates/calendarDate';
 import type { TimeZone } from '../dates/timeZone';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../items/limits';
 import { MAX_URGENT_DAYS } from '../settings/settings';
+import { countCodePoints } from '../text/codePoints';
 
 /** What a form's schema needs to check dates and to word its errors. */
 export interface ValidationContext {
@@ -34,7 +35,8 @@ export function allowBlank<Value>(
 
 export function createTextSchema(limit: number, t: TFunction): z.ZodString {
   return z.string().max(limit, {
-    error: ({ input }) => t('form.errors.tooLong', { limit, length: String(input).length }),
+    error: ({ input }) =>
+      t('form.errors.tooLong', { limit, length: countCodePoints(String(input)) }),
   });
 }
 

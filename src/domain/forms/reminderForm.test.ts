@@ -35,6 +35,7 @@ describe('createReminderFormSchema', () => {
   it.each([
     ['name', 'Please fill in', '  '],
     ['name', 'Use at most 80 characters. This has 81.', 'a'.repeat(81)],
+    ['name', 'Use at most 80 characters. This has 82.', '😀'.repeat(82)],
     ['notes', 'Use at most 2,000 characters. This has 2,001.', 'a'.repeat(2001)],
     ['urgentDays', 'Enter a whole number from 1 to 60', '61'],
   ])('rejects %s with "%s"', (fieldName, expected, text) => {
@@ -90,7 +91,9 @@ describe('getTextReminderValues', () => {
   });
 
   it('does not split a surrogate pair at the limit', () => {
-    expect(getTextReminderValues(`${'a'.repeat(79)}😀`, FORM_CONTEXT).name).toBe('a'.repeat(79));
+    const name = `${'a'.repeat(79)}😀`;
+
+    expect(getTextReminderValues(`${name}b`, FORM_CONTEXT).name).toBe(name);
   });
 });
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { ReminderDraft } from '../drafts/draft';
 import { MAX_NAME_LENGTH } from '../items/limits';
 import type { Reminder, ReminderFields } from '../items/reminder';
+import { takeCodePoints } from '../text/codePoints';
 import {
   createCommonFieldSchemas,
   createNameSchema,
@@ -16,8 +17,6 @@ import {
   isScheduleIncomplete,
   type ScheduleValues,
 } from './scheduleValues';
-
-const TRAILING_HIGH_SURROGATE_PATTERN = /[\uD800-\uDBFF]$/;
 
 export interface ReminderFormValues {
   name: string;
@@ -55,7 +54,7 @@ export function getDraftReminderValues(
 /** Returns an empty form named after `text`. A text that exceeds the name is kept in the notes. */
 export function getTextReminderValues(text: string, context: DefaultsContext): ReminderFormValues {
   const line = text.replace(/\s+/g, ' ').trim();
-  const name = line.slice(0, MAX_NAME_LENGTH).replace(TRAILING_HIGH_SURROGATE_PATTERN, '');
+  const name = takeCodePoints(line, MAX_NAME_LENGTH);
   return { ...getDraftReminderValues({ name }, context), notes: name === line ? '' : text };
 }
 

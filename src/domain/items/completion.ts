@@ -1,6 +1,7 @@
 import orderBy from 'lodash/orderBy';
 import { z } from 'zod';
 import { calendarDateSchema } from '../dates/calendarDate';
+import { textSchema } from './itemFields';
 import { MAX_COMPLETION_NOTE_LENGTH } from './limits';
 import { recordIdSchema, recordMetadataSchema, timestampSchema } from './recordMetadata';
 
@@ -13,7 +14,7 @@ export const completionSchema = recordMetadataSchema.extend({
   doneDate: calendarDateSchema,
   /** The occurrence of the reminder's `calendarRule` that was done. */
   occurrenceDate: calendarDateSchema.nullable().default(null),
-  note: z.string().max(MAX_COMPLETION_NOTE_LENGTH).nullable(),
+  note: textSchema.max(MAX_COMPLETION_NOTE_LENGTH).nullable(),
 });
 
 export type Completion = z.infer<typeof completionSchema>;

@@ -1,4 +1,5 @@
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '../../items/limits';
+import { countCodePoints } from '../../text/codePoints';
 import { type Cell, RowError } from './cells';
 
 /**
@@ -18,8 +19,8 @@ function unescapeText(text: string): string {
 }
 
 function validateLength(cell: Cell, text: string, maxLength: number): string {
-  // The item schemas count code points, of which a text has at most `text.length`.
-  if (text.length > maxLength && [...text].length > maxLength) {
+  // `text.length` is the cheaper check, and is never below the count.
+  if (text.length > maxLength && countCodePoints(text) > maxLength) {
     throw new RowError('tooLong', cell, maxLength);
   }
   return text;

@@ -30,6 +30,12 @@ describe('parseJson', () => {
     ]);
   });
 
+  it('replaces a lone surrogate that the file escapes', () => {
+    expect(parseItems([{ ...warranty, product: 'Kettle \uD83D' }]).items).toMatchObject([
+      { product: 'Kettle \uFFFD' },
+    ]);
+  });
+
   it('ignores an owner, a receipt key and unknown fields in the file', () => {
     const { items } = parseItems([{ ...warranty, userId: 'other', receiptKey: 'a/b', role: 'x' }]);
 
