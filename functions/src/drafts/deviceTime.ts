@@ -1,12 +1,12 @@
 import moment, { type Moment } from 'moment';
 import { CALENDAR_DATE_FORMAT, type CalendarDate } from '../../../src/domain/dates/calendarDate';
+import { CLOCK_TIME_FORMAT, type ClockTime } from '../../../src/domain/dates/timeZone';
 
 const UTC_OFFSET_PATTERN = /[+-]\d\d:\d\d$/;
 
 interface DateTime {
   date: CalendarDate;
-  /** `HH:mm`. */
-  time: string;
+  time: ClockTime;
 }
 
 export interface DeviceTime extends DateTime {
@@ -15,7 +15,10 @@ export interface DeviceTime extends DateTime {
 }
 
 export function formatDateTime(wallClock: Moment): DateTime {
-  return { date: wallClock.format(CALENDAR_DATE_FORMAT), time: wallClock.format('HH:mm') };
+  return {
+    date: wallClock.format(CALENDAR_DATE_FORMAT),
+    time: wallClock.format(CLOCK_TIME_FORMAT),
+  };
 }
 
 /** Reads `deviceDate` in its own UTC offset, whatever the server's time zone. */

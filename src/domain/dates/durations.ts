@@ -4,3 +4,6 @@ export const DAY_MS = 24 * HOUR_MS;
 
 export const DAYS_PER_WEEK = 7;
 export const MONTHS_PER_YEAR = 12;
+
+/** The days that each unit stands for in an interval, whatever the calendar. */
+export const NOMINAL_DAYS_BY_UNIT = { days: 1, weeks: DAYS_PER_WEEK, months: 30, years: 365 };

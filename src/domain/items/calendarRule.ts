@@ -5,6 +5,7 @@ import {
   calendarDateSchema,
   countUnitsBetween,
 } from '../dates/calendarDate';
+import { NOMINAL_DAYS_BY_UNIT } from '../dates/durations';
 import { MAX_CALENDAR_INTERVAL } from './limits';
 
 export const CALENDAR_RULE_UNITS = ['weeks', 'months', 'years'] as const;
@@ -22,8 +23,6 @@ export const calendarRuleSchema = z
   });
 
 export type CalendarRule = z.infer<typeof calendarRuleSchema>;
-
-const NOMINAL_DAYS_BY_UNIT = { weeks: 7, months: 30, years: 365 } as const;
 
 /** Returns the `intervalDays` that a reminder with `rule` stores. */
 export function getNominalIntervalDays(rule: Pick<CalendarRule, 'interval' | 'unit'>): number {

@@ -1,5 +1,12 @@
 import { z } from 'zod';
-import { addToDate, type CalendarDate, calendarDateSchema } from '../dates/calendarDate';
+import {
+  addToDate,
+  type CalendarDate,
+  calendarDateSchema,
+  countDaysBetween,
+  countUnitsBetween,
+} from '../dates/calendarDate';
+import { MONTHS_PER_YEAR } from '../dates/durations';
 import { commonItemFields, nameSchema } from './itemFields';
 import { MAX_PRICE_AMOUNT, MAX_WARRANTY_LENGTH } from './limits';
 import { recordMetadataSchema } from './recordMetadata';
@@ -60,4 +67,18 @@ export function getExpiryDate(
   warranty: WarrantyLength & { purchaseDate: CalendarDate },
 ): CalendarDate {
   return addToDate(warranty.purchaseDate, warranty.lengthValue, warranty.lengthUnit);
+}
+
+/** Returns the length that ends exactly on `expiryDate`, in the largest unit that does. */
+export function getLengthBetween(
+  purchaseDate: CalendarDate,
+  expiryDate: CalendarDate,
+): WarrantyLength {
+  const monthCount = countUnitsBetween(purchaseDate, expiryDate, 'months');
+  if (addToDate(purchaseDate, monthCount, 'months') !== expiryDate) {
+    return { lengthValue: countDaysBetween(purchaseDate, expiryDate), lengthUnit: 'days' };
+  }
+  return monthCount % MONTHS_PER_YEAR === 0
+    ? { lengthValue: monthCount / MONTHS_PER_YEAR, lengthUnit: 'years' }
+    : { lengthValue: monthCount, lengthUnit: 'months' };
 }

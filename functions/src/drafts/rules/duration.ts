@@ -1,4 +1,9 @@
 import type { CalendarUnit } from '../../../../src/domain/dates/calendarDate';
+import {
+  DAYS_PER_WEEK,
+  MONTHS_PER_YEAR,
+  NOMINAL_DAYS_BY_UNIT,
+} from '../../../../src/domain/dates/durations';
 
 export interface Duration {
   amount: number;
@@ -6,12 +11,11 @@ export interface Duration {
 }
 
 const MINUTES_PER_DAY = 1440;
-const NOMINAL_DAYS = { days: 1, weeks: 7, months: 30, years: 365 };
 
 const SUBDIVISIONS: Partial<Record<Duration['unit'], Duration>> = {
-  years: { amount: 12, unit: 'months' },
-  months: { amount: 30, unit: 'days' },
-  weeks: { amount: 7, unit: 'days' },
+  years: { amount: MONTHS_PER_YEAR, unit: 'months' },
+  months: { amount: NOMINAL_DAYS_BY_UNIT.months, unit: 'days' },
+  weeks: { amount: DAYS_PER_WEEK, unit: 'days' },
   hours: { amount: 60, unit: 'minutes' },
 };
 
@@ -39,7 +43,7 @@ function convertToMinutes({ amount, unit }: Duration): number {
   if (unit === 'minutes') {
     return amount;
   }
-  return amount * (unit === 'hours' ? 60 : NOMINAL_DAYS[unit] * MINUTES_PER_DAY);
+  return amount * (unit === 'hours' ? 60 : NOMINAL_DAYS_BY_UNIT[unit] * MINUTES_PER_DAY);
 }
 
 export function convertToDays(duration: Duration): number {
@@ -47,5 +51,5 @@ export function convertToDays(duration: Duration): number {
 }
 
 export function isCalendarUnit(unit: Duration['unit']): unit is CalendarUnit {
-  return unit in NOMINAL_DAYS;
+  return unit in NOMINAL_DAYS_BY_UNIT;
 }

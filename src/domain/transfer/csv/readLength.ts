@@ -4,10 +4,14 @@ import {
   type CalendarDate,
   type CalendarUnit,
   countDaysBetween,
-  countUnitsBetween,
 } from '../../dates/calendarDate';
 import { DAYS_PER_WEEK, MONTHS_PER_YEAR } from '../../dates/durations';
-import { getExpiryDate, isValidWarrantyLength, type WarrantyLength } from '../../items/warranty';
+import {
+  getExpiryDate,
+  getLengthBetween,
+  isValidWarrantyLength,
+  type WarrantyLength,
+} from '../../items/warranty';
 import { foldText } from '../../text/foldText';
 import type { ImportContext } from '../parsedFile';
 import { type Cell, type Cells, RowError } from './cells';
@@ -61,17 +65,6 @@ function readLengthParts(cells: Cells): LengthPart[] {
     parts.push(readLengthPart(cells.duration, cells.unit && parseUnit(cells.unit.text)));
   }
   return parts.filter(part => part.count > 0);
-}
-
-/** Returns the length that ends exactly on `expiryDate`, in the largest unit that does. */
-function getLengthBetween(purchaseDate: CalendarDate, expiryDate: CalendarDate): WarrantyLength {
-  const monthCount = countUnitsBetween(purchaseDate, expiryDate, 'months');
-  if (addToDate(purchaseDate, monthCount, 'months') !== expiryDate) {
-    return { lengthValue: countDaysBetween(purchaseDate, expiryDate), lengthUnit: 'days' };
-  }
-  return monthCount % MONTHS_PER_YEAR === 0
-    ? { lengthValue: monthCount / MONTHS_PER_YEAR, lengthUnit: 'years' }
-    : { lengthValue: monthCount, lengthUnit: 'months' };
 }
 
 function sumLengthParts(parts: LengthPart[], purchaseDate: CalendarDate): WarrantyLength | null {

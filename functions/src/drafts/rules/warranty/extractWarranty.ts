@@ -1,9 +1,5 @@
-import {
-  addToDate,
-  type CalendarDate,
-  countUnitsBetween,
-} from '../../../../../src/domain/dates/calendarDate';
-import { LENGTH_UNITS, type WarrantyLength } from '../../../../../src/domain/items/warranty';
+import type { CalendarDate } from '../../../../../src/domain/dates/calendarDate';
+import { getLengthBetween, type WarrantyLength } from '../../../../../src/domain/items/warranty';
 import type { ExtractedWarranty } from '../../DraftExtractor';
 import { convertToDays, type Duration } from '../duration';
 import { formatName } from '../tokens/formatName';
@@ -21,22 +17,6 @@ function convertToLength(duration: Duration): WarrantyLength {
     : { lengthValue: convertToDays(duration), lengthUnit: 'days' };
 }
 
-/** Returns the length in the largest unit that ends exactly on `expiryDate`. */
-function measureLength(
-  purchaseDate?: CalendarDate,
-  expiryDate?: CalendarDate,
-): WarrantyLength | undefined {
-  if (!purchaseDate || !expiryDate) {
-    return undefined;
-  }
-  return LENGTH_UNITS.map(lengthUnit => ({
-    lengthValue: countUnitsBetween(purchaseDate, expiryDate, lengthUnit),
-    lengthUnit,
-  })).findLast(
-    length => addToDate(purchaseDate, length.lengthValue, length.lengthUnit) === expiryDate,
-  );
-}
-
 /** The length is consumed first, so that its number is never read as a day or a year. */
 export function extractWarranty(text: TokenizedText, today: CalendarDate): ExtractedWarranty {
   const length = findLength(text);
@@ -44,11 +24,13 @@ export function extractWarranty(text: TokenizedText, today: CalendarDate): Extra
   const { purchaseDate, expiryDate } = extractPurchaseDates(text, today);
   consumePurchaseDetails(text, length?.tokens ?? []);
   const { product = [], store = [] } = extractProductAndStore(text);
+  const lengthToExpiry =
+    purchaseDate && expiryDate ? getLengthBetween(purchaseDate, expiryDate) : undefined;
   return {
     type: 'warranty',
     product: formatName(getNominativeProduct(text, product)),
     store: formatName(getNominativeStore(text, store)),
     purchaseDate,
-    ...(length?.value ? convertToLength(length.value) : measureLength(purchaseDate, expiryDate)),
+    ...(length?.value ? convertToLength(length.value) : lengthToExpiry),
   };
 }
