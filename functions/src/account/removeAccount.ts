@@ -6,6 +6,9 @@ import { deleteUserPushRegistrations } from '../notifications/pushRegistrations'
 import type { ReceiptBucket } from '../receipts/ReceiptBucket';
 import { removeUserReceipts } from '../receipts/removeReceipts';
 
+/** At the SDK's default of 500, the user of a full account would wait 20 seconds. */
+const DELETES_PER_SECOND = 2000;
+
 export interface AccountStores {
   auth: Auth;
   firestore: Firestore;
@@ -22,16 +25,20 @@ async function writeMarker(
     .set({ status, updatedAt: FieldValue.serverTimestamp() });
 }
 
+async function removeUserDocuments(firestore: Firestore, userId: string): Promise<void> {
+  await firestore.recursiveDelete(
+    firestore.doc(getDocumentPath(userId, { type: 'user', id: userId })),
+    firestore.bulkWriter({ throttling: { initialOpsPerSecond: DELETES_PER_SECOND } }),
+  );
+}
+
 async function removeAccountData(
   { firestore, bucket }: AccountStores,
   userId: string,
 ): Promise<void> {
   // Without a registration, the hourly job writes no new NotificationLog entry.
   await deleteUserPushRegistrations(firestore, userId);
-  await Promise.all([
-    firestore.recursiveDelete(firestore.doc(getDocumentPath(userId, { type: 'user', id: userId }))),
-    removeUserReceipts(bucket, userId),
-  ]);
+  await Promise.all([removeUserDocuments(firestore, userId), removeUserReceipts(bucket, userId)]);
 }
 
 async function removeAuthUser(auth: Auth, userId: string): Promise<void> {

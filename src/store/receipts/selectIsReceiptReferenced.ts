@@ -1,11 +1,16 @@
-import { parseReceiptKey } from '../../domain/receipts/receiptKey';
+import { createSelector } from '@reduxjs/toolkit';
 import { selectPendingOps, selectServerRecords } from '../records/recordsSlice';
 import type { RootState } from '../types';
 
-/** True while the server's warranty or a PendingOp names `receiptKey`. */
+const selectReferencedKeys = createSelector(
+  [selectServerRecords, selectPendingOps],
+  (serverRecords, pendingOps) => {
+    const fieldSets = [...serverRecords.values(), ...pendingOps.map(op => op.payload)];
+    return new Set(fieldSets.map(fields => ('receiptKey' in fields ? fields.receiptKey : null)));
+  },
+);
+
+/** True while a warranty on the server or a PendingOp names `receiptKey`. */
 export function selectIsReceiptReferenced(state: RootState, receiptKey: string): boolean {
-  const serverRecord = selectServerRecords(state).get(parseReceiptKey(receiptKey).itemId);
-  const hasKey = (fields: object): boolean =>
-    'receiptKey' in fields && fields.receiptKey === receiptKey;
-  return hasKey(serverRecord ?? {}) || selectPendingOps(state).some(op => hasKey(op.payload));
+  return selectReferencedKeys(state).has(receiptKey);
 }
