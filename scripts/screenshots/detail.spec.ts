@@ -76,7 +76,7 @@ test.describe('with a long name', () => {
     await captureScreen('detail-overdue-offline');
   });
 
-  test('deleted on another device', async ({ browser, page, t, user, captureScreen }) => {
+  test('deleted on another phone', async ({ browser, page, t, user, captureScreen }) => {
     await getButtonByTitle(page, LONG_NAME).click();
     await clickButton(page, t('common.edit'));
     const otherPage = await browser.newPage();

@@ -38,7 +38,7 @@ export function useShareIntake(
         if (routes.every(route => ROUTES_WITHOUT_INPUT.includes(route.name))) {
           navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
         } else {
-          showToast(t('widget.sharedTextKept'));
+          showToast(t('home.entry.sharedTextKept'));
         }
       }),
     [dispatch, navigation, shareIntake, t],

@@ -21,7 +21,7 @@ export function MarkDoneScreen({ navigation, route }: RootScreenProps<'MarkDone'
   const { form, guard, closeAfterSave } = useSheetForm(createCompletionFormSchema(t), { note: '' });
 
   const submitForm = form.handleSubmit(async ({ note }) => {
-    if (await markDone(reminderId, { note, doneDate })) {
+    if (reminder && (await markDone(reminder, { note, doneDate }))) {
       closeAfterSave();
     }
   });

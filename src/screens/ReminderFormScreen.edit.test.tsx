@@ -62,7 +62,7 @@ describe('ReminderFormScreen in edit mode', () => {
 
     await act(async () => server.writeRecords([tombstone]));
 
-    expect(screen.getByRole('alert', { name: /deleted on another device/ })).toBeOnTheScreen();
+    expect(screen.getByRole('alert', { name: /deleted on another phone/ })).toBeOnTheScreen();
   });
 
   it('saves the input of a deleted reminder as a new one', async () => {

@@ -208,7 +208,7 @@ describe('EntryField', () => {
   it('is disabled offline, with its explanation', async () => {
     await renderEntry({ isOnline: false });
 
-    expect(screen.getByPlaceholderText('Typing to add needs internet')).toBeDisabled();
+    expect(screen.getByPlaceholderText('Text entry needs internet')).toBeDisabled();
   });
 
   it('keeps its text offline and explains below it', async () => {
@@ -218,7 +218,7 @@ describe('EntryField', () => {
     await act(async () => setOnline(false));
 
     expect(getField()).toHaveDisplayValue(TEXT);
-    expect(screen.getByText('Typing to add needs internet')).toBeOnTheScreen();
+    expect(screen.getByText('Text entry needs internet')).toBeOnTheScreen();
   });
 
   it('takes the text of a first-run example', async () => {

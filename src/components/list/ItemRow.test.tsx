@@ -92,6 +92,14 @@ describe('ItemRow Done', () => {
     expect(playHapticTick).toHaveBeenCalledTimes(1);
   });
 
+  it('names the reminder in the toast', async () => {
+    await renderScreen('Home', { items });
+
+    await pressButton('Mark done: Filter');
+
+    expect(screen.getByText('Done: Filter')).toBeOnTheScreen();
+  });
+
   it('is reverted by Undo in the toast', async () => {
     await renderScreen('Home', { items });
     await pressButton('Mark done: Filter');

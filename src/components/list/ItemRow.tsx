@@ -60,7 +60,9 @@ export const ItemRow = memo(function MemoizedItemRow({
       <Card style={styles.card}>
         <Touchable
           aria-label={compact(labelParts).join(', ')}
-          accessibilityActions={canSnooze ? [{ name: 'snooze', label: t('home.row.snooze') }] : []}
+          accessibilityActions={
+            canSnooze ? [{ name: 'snooze', label: t('reminder.snooze.action') }] : []
+          }
           onAccessibilityAction={() => actions.openSnooze(item)}
           onPress={() => actions.openDetail(item)}
           style={styles.content}

@@ -8,6 +8,7 @@ import { Section } from '../common';
 export function SectionHeaderRow({ sectionId, itemCount }: SectionHeader): ReactNode {
   const { t } = useTranslation();
   const urgentDays = useAppSelector(selectUrgentDays);
-  const title = t(`home.sections.${sectionId}`, { count: urgentDays });
+  const titleKey = sectionId === 'upcoming' && urgentDays === 1 ? 'untilTomorrow' : sectionId;
+  const title = t(`home.sections.${titleKey}`, { count: urgentDays });
   return <Section title={`${title} · ${itemCount}`} />;
 }

@@ -27,7 +27,7 @@ export function SnoozeSwipeable({
       <View aria-hidden style={styles.action}>
         <Icon name="alarm-snooze" color="primary" />
         <AppText variant="captionStrong" color="primary">
-          {t('home.row.snooze')}
+          {t('reminder.snooze.action')}
         </AppText>
       </View>
     );

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isCompleted, type Item } from '../../domain/items/item';
+import { getItemName, isCompleted, type Item } from '../../domain/items/item';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useServices } from '../../hooks/useServices';
+import { formatShortName } from '../../i18n/formatShortName';
 import { reopenReminder } from '../../store/items/itemThunks';
 import { showToast } from '../common';
 import { useMarkDone } from '../reminder/useMarkDone';
@@ -35,7 +36,7 @@ export function useRowActions(): RowActions {
     async function reopenItem(item: Item): Promise<void> {
       const { isSaved } = await saveChange(reopenReminder(item.id));
       if (isSaved) {
-        showToast(t('home.row.reopened'));
+        showToast(t('home.row.reopened', { name: formatShortName(getItemName(item)) }));
       }
     }
 
@@ -49,7 +50,7 @@ export function useRowActions(): RowActions {
       async toggleDone(item) {
         if (!isSecondTap()) {
           lastToggleTime.current = device.getNow();
-          await (isCompleted(item) ? reopenItem(item) : markDone(item.id));
+          await (isCompleted(item) ? reopenItem(item) : markDone(item));
         }
       },
     };

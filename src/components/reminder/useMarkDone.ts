@@ -1,13 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getItemName, type Item } from '../../domain/items/item';
 import { useSaveChange } from '../../hooks/useSaveChange';
 import { useServices } from '../../hooks/useServices';
+import { formatShortName } from '../../i18n/formatShortName';
 import { markDone, removeCompletion } from '../../store/history/completionThunks';
 import type { LabelledAction } from '../../types/labelledAction';
 import { showToast } from '../common/showToast';
 
-type MarkDone = (...args: Parameters<typeof markDone>) => Promise<boolean>;
+type MarkDone = (reminder: Item, options?: Parameters<typeof markDone>[1]) => Promise<boolean>;
 
 /**
  * Returns a stable function that records a Completion, plays a haptic tick and shows a toast with
@@ -20,7 +22,8 @@ export function useMarkDone(): MarkDone {
   const { t } = useTranslation();
 
   return useCallback<MarkDone>(
-    async (reminderId, options) => {
+    async (reminder, options) => {
+      const reminderId = reminder.id;
       const result = await saveChange(markDone(reminderId, options));
       if (!result.isSaved) {
         return false;
@@ -36,7 +39,7 @@ export function useMarkDone(): MarkDone {
       };
       device.playHapticTick();
       showToast(
-        t('reminder.done.saved'),
+        t('reminder.done.saved', { name: formatShortName(getItemName(reminder)) }),
         options?.note ? [undoAction] : [addNoteAction, undoAction],
       );
       return true;

@@ -30,7 +30,7 @@ export const account = {
     confirm: 'Delete my account',
     progress: 'Deleting your account…',
     offline: 'You’re offline. Connect to the internet to delete your account.',
-    failed: 'The deletion didn’t finish. Check your internet and try again.',
+    failed: 'The deletion didn’t finish. Check your connection and try again.',
     pendingTitle: 'Deletion isn’t finished yet',
     pendingMessage:
       'This account is being deleted and can no longer be used. Finish now to remove whatever is left.',

@@ -45,7 +45,7 @@ export const auth = {
     confirmTitle: 'Confirm your email',
     confirmMessage: 'Enter the address that this link was sent to.',
     otherDeviceMessage:
-      'This link was requested on another device. Enter the address that it was sent to.',
+      'This link was requested on another phone. Enter the address that it was sent to.',
     expiredTitle: 'This link has expired',
     sendNew: 'Send a new link',
   },
@@ -63,7 +63,7 @@ export const auth = {
     differentProvider: 'This address signs in another way. Use the one you signed up with.',
     userDisabled: 'This account has been disabled.',
     tooManyRequests: 'Too many attempts. Wait a few minutes and try again.',
-    network: 'Couldn’t connect. Check your internet and try again.',
+    network: 'Couldn’t connect. Check your connection and try again.',
     methodUnavailable: 'That way of signing in isn’t available right now.',
     playServicesUnavailable: 'Google sign-in needs Google Play services. Install or update them.',
     appleFailed: 'Signing in with Apple didn’t work. Try again.',

@@ -5,7 +5,7 @@ export const form = {
     reviewTitle: 'Review reminder',
     switchType: 'Make it a warranty',
     saved: 'Reminder saved',
-    deleted: 'This reminder was deleted on another device. You can save it as a new one.',
+    deleted: 'This reminder was deleted on another phone. You can save it as a new one.',
   },
   warranty: {
     createTitle: 'New warranty',
@@ -14,7 +14,7 @@ export const form = {
     switchType: 'Make it a reminder',
     saved: 'Warranty saved',
     deleted:
-      'This warranty was deleted on another device. You can save it as a new one, without its old receipt.',
+      'This warranty was deleted on another phone. You can save it as a new one, without its old receipt.',
   },
   saveAsNew: 'Save as new',
   sourceText: '“{{text}}”',
@@ -33,7 +33,7 @@ export const form = {
   dueDate: 'Due date',
   dueTime: 'Time',
   fixedDates: 'Repeat on fixed dates',
-  fixedDatesHint: 'Such as the 1st of every month, whenever you last did it',
+  fixedDatesHint: 'Such as the 1st of every month, no matter when you do it',
   startDate: 'Starting on',
   unit: { label: 'Unit', days: 'Days', weeks: 'Weeks', months: 'Months', years: 'Years' },
   product: 'Product',

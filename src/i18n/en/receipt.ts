@@ -3,7 +3,7 @@ export const receipt = {
   photo: 'Receipt photo',
   private: 'Only you can see it',
   add: 'Add the receipt',
-  addExplanation: 'A store will ask for it with a claim',
+  addExplanation: 'You’ll need it to make a claim',
   fromCamera: 'Camera',
   fromGallery: 'Gallery',
   replace: 'Replace the photo',

@@ -2,5 +2,4 @@ export const widget = {
   empty: 'Nothing is due.',
   signedOut: 'Sign in to see what’s due.',
   openApp: 'Open Navreme to see what’s due.',
-  sharedTextKept: 'The shared text is waiting on Home.',
 } as const;

@@ -36,7 +36,7 @@ export const account = {
     failed: 'Brisanje nije uspelo. Proverite internet i pokušajte ponovo.',
     pendingTitle: 'Brisanje još nije završeno',
     pendingMessage:
-      'Ovaj nalog se briše i više ne može da se koristi. Dovršite brisanje da uklonite sve što je ostalo.',
+      'Ovaj nalog se briše i više ne može da se koristi. Dovršite brisanje da biste uklonili sve što je ostalo.',
     finish: 'Dovrši brisanje',
   },
 };

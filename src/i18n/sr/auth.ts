@@ -1,6 +1,6 @@
 export const auth = {
   tagline: 'Podsetnici i garancije,\nuvek na vreme.',
-  continueWith: { apple: 'Nastavi uz Apple', google: 'Nastavi uz Google' },
+  continueWith: { apple: 'Nastavi sa Apple nalogom', google: 'Nastavi sa Google nalogom' },
   emailDivider: 'ili putem imejla',
   email: 'Imejl',
   emailPlaceholder: 'ime@example.com',
@@ -20,8 +20,8 @@ export const auth = {
     submit: 'Napravi nalog',
   },
   signInLink: {
-    open: 'Pošalji mi link',
-    title: 'Prijava putem linka',
+    open: 'Prijava linkom',
+    title: 'Prijava linkom',
     message: 'Lozinka vam ne treba. Poslaćemo vam imejl sa linkom za prijavu.',
     submit: 'Pošalji link',
     sent: 'Poslali smo vam link za prijavu. Otvorite ga na ovom telefonu.',
@@ -44,7 +44,7 @@ export const auth = {
     signingIn: 'Prijava je u toku…',
     confirmTitle: 'Potvrdite adresu',
     confirmMessage: 'Unesite adresu na koju je stigao ovaj link.',
-    otherDeviceMessage: 'Link je zatražen na drugom uređaju. Unesite adresu na koju je stigao.',
+    otherDeviceMessage: 'Link je zatražen na drugom telefonu. Unesite adresu na koju je stigao.',
     expiredTitle: 'Link je istekao',
     sendNew: 'Pošalji novi link',
   },
@@ -60,7 +60,8 @@ export const auth = {
     invalidEmail: 'Imejl adresa nije ispravna. Proverite kako ste je uneli.',
     emailInUse: 'Nalog sa ovom adresom već postoji. Vratite se i prijavite se.',
     weakPassword: 'Lozinka je preslaba. Izaberite dužu, sa ciframa i simbolima.',
-    differentProvider: 'Ova adresa koristi drugi način prijave. Prijavite se kao prvi put.',
+    differentProvider:
+      'Ova adresa koristi drugi način prijave. Izaberite onaj kojim ste napravili nalog.',
     userDisabled: 'Ovaj nalog je blokiran.',
     tooManyRequests: 'Previše pokušaja. Sačekajte nekoliko minuta, pa pokušajte ponovo.',
     network: 'Povezivanje nije uspelo. Proverite internet i pokušajte ponovo.',

@@ -21,7 +21,7 @@ export const detail = {
     message: 'Obrisana je ili pripada drugom nalogu.',
     action: 'Nazad na početnu',
   },
-  loadFailed: { title: 'Stavka nije učitana', message: 'Proverite vezu i pokušajte ponovo.' },
+  loadFailed: { title: 'Stavka nije učitana', message: 'Proverite internet i pokušajte ponovo.' },
   countdown: {
     daysLeft_one: 'dan',
     daysLeft_few: 'dana',
@@ -29,9 +29,9 @@ export const detail = {
     monthsLeft_one: 'mesec',
     monthsLeft_few: 'meseca',
     monthsLeft_other: 'meseci',
-    daysOverdue_one: 'dan kasni',
-    daysOverdue_few: 'dana kasni',
-    daysOverdue_other: 'dana kasni',
+    daysOverdue_one: 'dan kašnjenja',
+    daysOverdue_few: 'dana kašnjenja',
+    daysOverdue_other: 'dana kašnjenja',
   },
   relativeDate: {
     today: 'danas',
@@ -59,8 +59,8 @@ export const detail = {
     sameDay: 'istog dana',
     emptyTitle: 'Istorija je prazna',
     emptyMessage: 'Kad god dodirnete „Urađeno“, to se beleži ovde.',
-    offline: 'Niste na mreži. Istorija će se učitati kada se povežete.',
+    offline: 'Nema interneta. Istorija će se učitati kada se povežete.',
     loadFailed: 'Istorija nije učitana.',
-    loadMore: 'Prikaži ranije',
+    loadMore: 'Prikaži starije',
   },
 };

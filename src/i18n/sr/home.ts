@@ -2,9 +2,9 @@ export const home = {
   title: {
     welcome: 'Dobro došli',
     allClear: 'Sve je na vreme',
-    urgent_one: '{{count}} rok traži pažnju',
-    urgent_few: '{{count}} roka traže pažnju',
-    urgent_other: '{{count}} rokova traži pažnju',
+    urgent_one: '{{count}} hitan rok',
+    urgent_few: '{{count}} hitna roka',
+    urgent_other: '{{count}} hitnih rokova',
   },
   offline: {
     title: 'Nema interneta.',
@@ -22,6 +22,7 @@ export const home = {
     offline: 'Za unos rečenicom treba internet',
     tooShort: 'Unesite bar {{limit}} znaka.',
     tooLong: 'Skratite tekst na {{limit}} znakova.',
+    sharedTextKept: 'Podeljeni tekst vas čeka na početnoj strani.',
     rateLimited: 'Dozvoljeno je {{limit}} unosa u minutu. Sačekajte malo, pa pošaljite ponovo.',
   },
   consent: {
@@ -47,14 +48,14 @@ export const home = {
     upcoming_one: 'Naredni {{count}} dan',
     upcoming_few: 'Naredna {{count}} dana',
     upcoming_other: 'Narednih {{count}} dana',
+    untilTomorrow: 'Danas i sutra',
     later: 'Kasnije',
     expired: 'Isteklo',
   },
   row: {
     markDone: 'Označi kao urađeno: {{name}}',
     reopen: 'Vrati na listu: {{name}}',
-    reopened: 'Vraćeno na listu',
-    snooze: 'Odloži',
+    reopened: 'Vraćeno na listu: {{name}}',
     snoozed: 'odloženo',
     projected: 'ponavlja se',
     hasReceipt: 'ima račun',
@@ -62,7 +63,7 @@ export const home = {
   loading: 'Lista se učitava',
   loadError: {
     title: 'Lista nije učitana',
-    message: 'Proverite vezu i pokušajte ponovo. I dalje možete da dodajete stavke.',
+    message: 'Proverite internet i pokušajte ponovo. I dalje možete da dodajete stavke.',
   },
   firstRun: {
     title: 'Još nema ničega — upišite nešto iznad.',
@@ -76,7 +77,7 @@ export const home = {
   noResults: {
     title: 'Nema rezultata',
     message: 'Pretražuju se nazivi, prodavnice, beleške i serijski brojevi.',
-    filteredMessage: 'Pod „{{filter}}“ ništa ne odgovara pretrazi.',
+    filteredMessage: 'Ništa nije pronađeno uz filter „{{filter}}“.',
     showAll: 'Prikaži sve',
     searchAll: 'Pretraži sve',
   },

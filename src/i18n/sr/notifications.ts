@@ -14,7 +14,7 @@ export const notifications = {
     denied: 'Obaveštenja su isključena u podešavanjima telefona',
     undetermined: 'Za slanje obaveštenja potrebna je vaša dozvola.',
     allow: 'Dozvoli obaveštenja',
-    inexact: 'Podsetnici mogu da kasne jer aplikacija nema dozvolu za alarme.',
+    inexact: 'Obaveštenja možda neće stići na vreme jer aplikacija nema dozvolu za alarme.',
     allowExact: 'Dozvoli alarme',
   },
   actions: { done: 'Urađeno', tomorrow: 'Sutra' },

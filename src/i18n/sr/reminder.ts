@@ -9,12 +9,12 @@ export const reminder = {
   },
   done: {
     action: 'Urađeno',
-    title: 'Kada ste uradili?',
+    title: 'Kada je urađeno?',
     date: 'Dan kada je urađeno',
     earlier: 'Ranije…',
     note: 'Beleška',
     save: 'Označi kao urađeno',
-    saved: 'Urađeno',
+    saved: 'Urađeno: {{name}}',
     addNote: 'Dodaj belešku',
   },
   completion: {

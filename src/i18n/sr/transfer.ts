@@ -23,8 +23,9 @@ export const transfer = {
     photoNote:
       'Slike se ne izvoze. Ako želite kopiju, podelite dokaz o kupovini iz same garancije.',
     progress: 'Fajl se priprema…',
-    offline: 'Niste na mreži. Za JSON kopiju sa istorijom potreban je internet; CSV radi i sada.',
-    failed: 'Fajl nije napravljen. Proverite vezu i slobodan prostor, pa pokušajte ponovo.',
+    offline:
+      'Nema interneta. Za JSON kopiju morate da se povežete, a CSV možete da izvezete odmah.',
+    failed: 'Fajl nije napravljen. Proverite internet i slobodan prostor, pa pokušajte ponovo.',
     empty: {
       title: 'Još nema šta da se izveze',
       message: 'Kada dodate podsetnik ili garanciju, ovde ćete moći da ih sačuvate u fajl.',
@@ -78,7 +79,7 @@ export const transfer = {
     dateQuestion: 'Koji je datum „{{value}}“?',
     amountQuestion: 'Koliko je „{{value}}“?',
     questionScope: 'Odgovor važi za ceo fajl.',
-    lifetimeNote: 'Doživotna garancija se čuva kao {{years}} godina.',
+    lifetimeNote: 'Doživotna garancija se čuva kao garancija od {{years}} godina.',
     currencyNote: 'Cena bez valute čuva se u {{currency}}.',
     unreadNote: 'Kolone koje se ne uvoze: {{columns}}.',
     excess_one:
@@ -104,7 +105,8 @@ export const transfer = {
       'Navodnik u redu {{rowNumber}} nije zatvoren ili nije na svom mestu. Ispravite ga ili ponovo sačuvajte tabelu.',
     invalidJson: 'JSON fajl je oštećen ili nepotpun. Izvezite ga ponovo.',
     unknownJson: 'Ovaj JSON fajl nije iz aplikacije Navreme. Iz drugih aplikacija izvezite CSV.',
-    newerVersion: 'Fajl je iz novije verzije aplikacije Navreme. Ažurirajte je, pa ga uvezite.',
+    newerVersion:
+      'Fajl je iz novije verzije aplikacije Navreme. Ažurirajte je, pa pokušajte ponovo.',
   },
   problems: {
     extraCells:
