@@ -16,6 +16,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
 
+  function pressTab(routeName: string): void {
+    // `useScrollToTop` listens to this event.
+    const target = state.routes.find(route => route.name === routeName)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(routeName);
+  }
+
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {TABS.map(({ routeName, labelKey, icon }) => {
@@ -28,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             role="tab"
             aria-label={label}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(routeName)}
+            onPress={() => pressTab(routeName)}
             style={styles.tab}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>

@@ -2,9 +2,9 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from '../components/auth/AuthLayout';
 import { EmailForm } from '../components/auth/EmailForm';
-import { ProgressState } from '../components/auth/ProgressState';
 import { SendEmailForm } from '../components/auth/SendEmailForm';
 import { useAuthRequest } from '../components/auth/useAuthRequest';
+import { ProgressState, Screen } from '../components/common';
 import { useServices } from '../hooks/useServices';
 import type { AuthScreenProps } from '../types/authNavigation';
 
@@ -29,7 +29,11 @@ export function EmailLinkScreen({ route }: AuthScreenProps<'EmailLink'>): ReactN
   }
 
   if (storedEmail && !typedEmail && !failure) {
-    return <ProgressState title={t('auth.openedLink.signingIn')} />;
+    return (
+      <Screen>
+        <ProgressState title={t('auth.openedLink.signingIn')} />
+      </Screen>
+    );
   }
   if (failure === 'linkExpired') {
     return (

@@ -1,4 +1,5 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo, ScrollView } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { buildSettings } from '../../tests/support/builders';
 import { renderScreen } from '../../tests/support/renderScreen';
@@ -57,6 +58,24 @@ describe('HomeScreen list', () => {
     expect(titles).toEqual(['Overdue · 2', 'Next 7 days · 2', 'Later · 2', 'Expired · 1']);
   });
 
+  it('titles an urgent window of one day in words', async () => {
+    await renderScreen('Home', {
+      items: [buildReminderDueIn(1, 'Tyres')],
+      settings: buildSettings({ urgentDays: 1 }),
+    });
+
+    expect(getHeading('Today and tomorrow · 1')).toBeOnTheScreen();
+  });
+
+  it('scrolls to the top when its selected tab is pressed', async () => {
+    await renderScreen('Home', { items });
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+    await pressControl('tab', 'Home');
+
+    await waitFor(() => expect(scrollTo).toHaveBeenCalledWith(expect.objectContaining({ y: 0 })));
+  });
+
   it.each([
     ['Reminders', ['Later reminder', 'Overdue reminder', 'Urgent reminder']],
     ['Urgent', ['Overdue reminder', 'Urgent reminder', 'Urgent warranty']],
@@ -85,6 +104,14 @@ describe('HomeScreen list', () => {
     await pressButton(name);
 
     expect(getSortedRowNames()).toHaveLength(7);
+  });
+
+  it('announces a search with no match', async () => {
+    await renderScreen('Home', { items });
+
+    await enterText('Search', 'piano');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('No matches');
   });
 
   it('offers to repeat a search with no match without its filter', async () => {

@@ -1,4 +1,5 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactNode, useCallback, useEffect, useRef } from 'react';
 import type { TextInput } from 'react-native';
@@ -26,6 +27,7 @@ export function HomeScreen({ navigation, route }: HomeScreenProps): ReactNode {
   const entryInputRef = useRef<TextInput>(null);
   const shouldFocusEntry = route.params?.shouldFocusEntry ?? false;
   const scrollToTop = useCallback(() => listRef.current?.scrollToTop(), []);
+  useScrollToTop(listRef);
 
   useEffect(() => {
     if (shouldFocusEntry) {

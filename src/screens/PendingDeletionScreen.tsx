@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeletionBanner } from '../components/auth/DeletionBanner';
-import { ProgressState } from '../components/auth/ProgressState';
 import { useSignOut } from '../components/auth/useSignOut';
-import { Button, EmptyState, ScrollScreen } from '../components/common';
+import { Button, EmptyState, ProgressState, Screen, ScrollScreen } from '../components/common';
 import { useAppDispatch } from '../hooks/useAppDispatch';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { selectAccountState } from '../store/account/accountSlice';
@@ -19,7 +18,11 @@ export function PendingDeletionScreen(): ReactNode {
   const { isDeleting } = useAppSelector(selectAccountState);
 
   if (isDeleting) {
-    return <ProgressState title={t('account.deletion.progress')} />;
+    return (
+      <Screen>
+        <ProgressState title={t('account.deletion.progress')} />
+      </Screen>
+    );
   }
   return (
     <ScrollScreen>

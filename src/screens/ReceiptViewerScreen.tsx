@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenHeader } from '../components/common';
+import { ScreenHeader, ScrollableEmptyState } from '../components/common';
 import { DarkScreen } from '../components/receipt/DarkScreen';
 import { ReceiptViewer } from '../components/receipt/ReceiptViewer';
-import { ScrollableEmptyState } from '../components/receipt/ScrollableEmptyState';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { selectItemById } from '../store/items/itemSelectors';
 import type { RootScreenProps } from '../types/navigation';

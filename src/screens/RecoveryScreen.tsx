@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen } from '../components/common';
+import { Screen, ScrollableEmptyState } from '../components/common';
 import { useServices } from '../hooks/useServices';
 
 /** Replaces the navigator after a render error. The store, and so every change, is unaffected. */
@@ -15,7 +15,7 @@ export function RecoveryScreen({ resetErrorBoundary }: FallbackProps): ReactNode
 
   return (
     <Screen>
-      <EmptyState
+      <ScrollableEmptyState
         icon="alert-circle-outline"
         tone="red"
         title={t('common.renderError.title')}

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { buildSettings } from '../../tests/support/builders';
 import { renderScreen } from '../../tests/support/renderScreen';
 import { pressButton, pressControl } from '../../tests/support/userActions';
@@ -24,6 +25,14 @@ describe('SettingsScreen', () => {
     await renderScreen('Settings', { settings: buildSettings({ urgentDays }) });
 
     expect(screen.getByRole('button', { name })).toBeDisabled();
+  });
+
+  it('announces the changed urgent window', async () => {
+    await renderScreen('Settings');
+
+    await pressButton('One day more');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('8 days ahead');
   });
 
   it('switches the interface to Serbian', async () => {

@@ -1,5 +1,5 @@
 import type { ComponentPropsWithRef, ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { Platform, StyleSheet, TextInput } from 'react-native';
 import { Typography } from '../../constants/theme';
 import { useTheme } from '../../hooks/useTheme';
 
@@ -12,6 +12,8 @@ export function AppTextInput({ style, ...inputProps }: AppTextInputProps): React
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.primary}
+      // iOS colors its cursor with this property; Android would fill the selection opaquely.
+      selectionColor={Platform.select({ ios: colors.primary })}
       style={[styles.input, { color: colors.text }, style]}
       {...inputProps}
     />

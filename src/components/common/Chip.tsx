@@ -9,8 +9,8 @@ interface ChipProps {
   label: string;
   isSelected: boolean;
   onPress: () => void;
-  /** Replaces `label` for screen readers. */
-  accessibilityLabel?: string;
+  /** Minimizes the padding of a chip whose `style` stretches it. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -19,19 +19,19 @@ export function Chip({
   label,
   isSelected,
   onPress,
-  accessibilityLabel = label,
+  isCompact = false,
   style,
 }: ChipProps): ReactNode {
   const styles = useStyles(createStyles);
   return (
     <Touchable
       role="radio"
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-checked={isSelected}
       onPress={() => onPress()}
       style={[styles.target, style]}
     >
-      <View style={[styles.pill, isSelected && styles.selected]}>
+      <View style={[styles.pill, isCompact && styles.compact, isSelected && styles.selected]}>
         <AppText variant="smallStrong" color={isSelected ? 'onPrimary' : 'textSecondary'}>
           {label}
         </AppText>
@@ -52,5 +52,6 @@ const createStyles = (colors: Colors) =>
       borderColor: colors.border,
       backgroundColor: colors.surface,
     },
+    compact: { paddingHorizontal: Spacing.xs },
     selected: { borderColor: colors.primary, backgroundColor: colors.primary },
   });

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ListFilter } from '../../domain/list/filterSummaries';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppDispatch } from '../../hooks/useAppDispatch';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import {
@@ -26,12 +27,15 @@ export function NoResults(): ReactNode {
   const dispatch = useAppDispatch();
   const filter = useAppSelector(selectFilter);
   const isSearching = useAppSelector(state => selectSearchQuery(state).trim() !== '');
+  const title = t(isSearching ? 'home.noResults.title' : `home.emptyFilter.${filter}.title`);
+  // A screen reader's focus stays on the search field or the chip.
+  useAnnouncement(title);
 
   if (!isSearching) {
     return (
       <EmptyState
         icon={ICONS_BY_FILTER[filter]}
-        title={t(`home.emptyFilter.${filter}.title`)}
+        title={title}
         message={t(`home.emptyFilter.${filter}.message`)}
       />
     );
@@ -49,12 +53,6 @@ export function NoResults(): ReactNode {
           onPress: () => dispatch(filterChanged('all')),
         };
   return (
-    <EmptyState
-      icon="magnify"
-      tone="neutral"
-      title={t('home.noResults.title')}
-      message={message}
-      action={action}
-    />
+    <EmptyState icon="magnify" tone="neutral" title={title} message={message} action={action} />
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
-import { ScrollableEmptyState } from './ScrollableEmptyState';
+import { ScrollableEmptyState } from '../common';
 import { useReceiptFile } from './useReceiptFile';
 import { ZoomableReceipt } from './ZoomableReceipt';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
 import { MAX_URGENT_DAYS, MIN_URGENT_DAYS } from '../../domain/settings/settings';
 import { useAppSelector } from '../../hooks/useAppSelector';
@@ -13,6 +13,16 @@ export function UrgentWindowSection(): ReactNode {
   const { t } = useTranslation();
   const saveChange = useSaveChange();
   const { urgentDays } = useAppSelector(selectSettings);
+
+  async function changeWindow(dayCount: number): Promise<void> {
+    const { isSaved } = await saveChange(adjustUrgentDays(dayCount));
+    if (isSaved) {
+      // A screen reader's focus stays on the button, whose label has no value.
+      AccessibilityInfo.announceForAccessibility(
+        t('settings.urgentWindow.daysAhead', { count: urgentDays + dayCount }),
+      );
+    }
+  }
 
   return (
     <Section title={t('settings.urgentWindow.title')}>
@@ -27,14 +37,14 @@ export function UrgentWindowSection(): ReactNode {
                 icon="minus"
                 label={t('settings.urgentWindow.decrease')}
                 isDisabled={urgentDays <= MIN_URGENT_DAYS}
-                onPress={() => saveChange(adjustUrgentDays(-1))}
+                onPress={() => changeWindow(-1)}
               />
               <IconButton
                 variant="outline"
                 icon="plus"
                 label={t('settings.urgentWindow.increase')}
                 isDisabled={urgentDays >= MAX_URGENT_DAYS}
-                onPress={() => saveChange(adjustUrgentDays(1))}
+                onPress={() => changeWindow(1)}
               />
             </View>
           }

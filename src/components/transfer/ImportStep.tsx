@@ -1,9 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { EmptyState } from '../common';
+import { EmptyState, ProgressState } from '../common';
 import { ImportIntro } from './ImportIntro';
-import { ImportProgress } from './ImportProgress';
 import type { ImportState } from './useImport';
 
 interface ImportStepProps {
@@ -24,10 +23,10 @@ export function ImportStep({ state }: ImportStepProps): ReactNode {
     case 'picking':
       return <ImportIntro />;
     case 'reading':
-      return <ImportProgress title={t('transfer.import.reading')} />;
+      return <ProgressState title={t('transfer.import.reading')} />;
     case 'saving':
       return (
-        <ImportProgress
+        <ProgressState
           title={t('transfer.import.saving', { count: state.plan.newRows.length })}
           progress={state.progress}
         />

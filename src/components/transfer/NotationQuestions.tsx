@@ -9,36 +9,24 @@ import type { ImportPlan } from '../../domain/transfer/planImport';
 import { useLanguage } from '../../hooks/useLanguage';
 import { formatDate } from '../../i18n/formatDate';
 import type { ChoiceControlProps } from '../../types/choice';
-import { Banner, Chip } from '../common';
+import { Banner, ChipGroup } from '../common';
 
 interface NotationQuestionsProps {
   plan: ImportPlan;
   onChange: (notation: Notation) => void;
 }
 
-function Question<Value>({
-  label,
-  choices,
-  value,
-  onChange,
-}: ChoiceControlProps<Value>): ReactNode {
+function Question<Value>(control: ChoiceControlProps<Value>): ReactNode {
   const { t } = useTranslation();
   return (
     <Banner
-      tone={value === null ? 'orange' : 'neutral'}
+      tone={control.value === null ? 'orange' : 'neutral'}
       icon="help-circle-outline"
-      title={label}
+      title={control.label}
       message={t('transfer.preview.questionScope')}
     >
-      <View role="radiogroup" aria-label={label} style={styles.choices}>
-        {choices.map(choice => (
-          <Chip
-            key={choice.label}
-            label={choice.label}
-            isSelected={choice.value === value}
-            onPress={() => onChange(choice.value)}
-          />
-        ))}
+      <View style={styles.choices}>
+        <ChipGroup {...control} />
       </View>
     </Banner>
   );
@@ -78,11 +66,5 @@ export function NotationQuestions({ plan, onChange }: NotationQuestionsProps): R
 }
 
 const styles = StyleSheet.create({
-  choices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: Spacing.sm,
-    marginTop: Spacing.xs,
-    marginBottom: -Spacing.xs,
-  },
+  choices: { marginTop: Spacing.xs, marginBottom: -Spacing.xs },
 });

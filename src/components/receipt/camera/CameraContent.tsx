@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FiscalPurchase } from '../../../domain/receipts/decodeFiscalQrCode';
 import { useServices } from '../../../hooks/useServices';
-import { ScrollableEmptyState } from '../ScrollableEmptyState';
+import { ScrollableEmptyState } from '../../common';
 import { CaptureStep } from './CaptureStep';
 import { ReviewStep } from './ReviewStep';
 import { useCameraStatus } from './useCameraStatus';

@@ -3,15 +3,18 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Spacing } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../hooks/useTheme';
-import { AppText, Card, ProgressBar } from '../common';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { ProgressBar } from './ProgressBar';
 
-interface ImportProgressProps {
+interface ProgressStateProps {
   title: string;
   /** From 0 to 1; omitted when the duration is unknown. */
   progress?: number;
 }
 
-export function ImportProgress({ title, progress }: ImportProgressProps): ReactNode {
+/** The centered content of a screen during an operation that needs no input. */
+export function ProgressState({ title, progress }: ProgressStateProps): ReactNode {
   const { colors } = useTheme();
   useAnnouncement(title);
   return (
