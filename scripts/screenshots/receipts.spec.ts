@@ -126,6 +126,7 @@ test('receipt viewer and proof of purchase', async ({
   await captureScreen('receipt-field-stored');
 
   await page.goto('about:blank');
+  await page.emulateMedia({ colorScheme: 'light' });
   await page.setViewportSize(A4_SIZE_PIXELS);
   await page.setContent(proofHtml);
   await captureScreen('receipt-proof-of-purchase');

@@ -20,7 +20,7 @@ export function formatDueDate(
   const { t } = getI18n(language);
   if (item.type === 'warranty') {
     const date = formatDate(dueDate, 'full', language);
-    return t(status === 'expired' ? 'detail.coveredUntil' : 'detail.expiresOn', { date });
+    return t(status === 'expired' ? 'detail.endedOn' : 'detail.expiresOn', { date });
   }
   const date = upperFirst(formatNearDate(dueDate, 'weekday', today, language));
   return item.kind === 'oneTime'

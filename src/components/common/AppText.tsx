@@ -6,7 +6,7 @@ import { useTheme } from '../../hooks/useTheme';
 interface AppTextProps extends TextProps {
   variant?: keyof typeof Typography;
   color?: ColorName;
-  align?: 'center' | 'right';
+  align?: 'center';
 }
 
 export function AppText({

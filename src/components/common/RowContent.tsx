@@ -9,6 +9,8 @@ import { IconTile } from './IconTile';
 export interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** By default, the title is bold when it has a subtitle. */
+  titleVariant?: 'body' | 'bodyStrong';
   /** Shown after the title; it wraps below when the two do not fit on one line. */
   value?: string;
   icon?: IconName;
@@ -20,6 +22,7 @@ export interface RowContentProps {
 export function RowContent({
   title,
   subtitle,
+  titleVariant = subtitle ? 'bodyStrong' : 'body',
   value,
   icon,
   tone,
@@ -31,7 +34,7 @@ export function RowContent({
       {icon && !isLargeText && <IconTile icon={icon} tone={tone} size="small" />}
       <View style={styles.texts}>
         <View style={styles.shrinkable}>
-          <AppText variant={subtitle ? 'bodyStrong' : 'body'}>{title}</AppText>
+          <AppText variant={titleVariant}>{title}</AppText>
           {subtitle ? (
             <AppText variant="caption" color="textSecondary">
               {subtitle}

@@ -38,6 +38,7 @@ export function SwitchRow({
     >
       <RowContent
         {...content}
+        titleVariant="body"
         trailing={
           <View style={[styles.track, isOn && styles.trackOn]}>
             <Animated.View style={[styles.thumb, thumbStyle]} />

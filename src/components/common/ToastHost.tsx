@@ -73,9 +73,11 @@ export function ToastHost({ hasAddButton }: ToastHostProps): ReactNode {
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     toast: {
+      minHeight: Sizes.control,
       alignSelf: 'stretch',
       flexDirection: 'row',
       flexWrap: 'wrap',
+      alignContent: 'center',
       alignItems: 'center',
       marginHorizontal: Spacing.lg,
       paddingHorizontal: Spacing.sm,
@@ -91,8 +93,7 @@ const createStyles = (colors: Colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: Spacing.sm,
-      paddingHorizontal: Spacing.sm,
-      paddingVertical: Spacing.md,
+      padding: Spacing.sm,
     },
     messageText: { flexShrink: 1 },
     actions: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, marginLeft: 'auto' },

@@ -17,7 +17,7 @@ describe('SummaryCard', () => {
     [['Today', 'due today'], buildReminder({ lastDoneAt: '2027-02-08' })],
     [['Monday, 15 March at 09:30'], buildOneTimeReminder()],
     [['14', 'months left', 'Under warranty', 'Expires 20 May 2028'], buildWarranty()],
-    [['Expired', 'Covered until 5 January 2026'], buildWarranty({ purchaseDate: '2024-01-05' })],
+    [['Expired', 'Ended 5 January 2026'], buildWarranty({ purchaseDate: '2024-01-05' })],
   ])('shows the countdown %j', async (expectedTexts, item) => {
     await renderComponent(<SummaryCard item={item} />);
 

@@ -1,5 +1,10 @@
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
-import { buildOneTimeReminder, buildWarranty, NOW } from '../../../tests/support/builders';
+import {
+  buildOneTimeReminder,
+  buildSettings,
+  buildWarranty,
+  NOW,
+} from '../../../tests/support/builders';
 import { renderApp, renderScreen } from '../../../tests/support/renderScreen';
 import { buildReminderDueIn } from '../../../tests/support/summaries';
 import { pressButton, pressControl } from '../../../tests/support/userActions';
@@ -31,6 +36,13 @@ describe('ItemRow content', () => {
     await renderScreen('Home', { items: [item] });
 
     expect(getRow(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('joins a Serbian date and time with a word', async () => {
+    const settings = buildSettings({ language: 'sr', isLanguageChosen: true });
+    await renderScreen('Home', { items: [buildOneTimeReminder()], settings });
+
+    expect(getRow('Dentist, za 5 dana, 15. 3. u 09:30')).toBeOnTheScreen();
   });
 
   it.each([

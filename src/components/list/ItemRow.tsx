@@ -13,16 +13,29 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLanguage } from '../../hooks/useLanguage';
 import { selectToday } from '../../store/device/clockSlice';
 import { selectStatusLabel } from '../../store/list/listSelectors';
-import { AppText, Card, Icon, IconButton, IconTile, ProgressBar, Touchable } from '../common';
+import {
+  AppText,
+  Card,
+  Icon,
+  IconButton,
+  type IconName,
+  IconTile,
+  ProgressBar,
+  Touchable,
+} from '../common';
 import { formatItemDetail } from './formatItemDetail';
 import { SnoozeSwipeable } from './SnoozeSwipeable';
 import type { RowActions } from './useRowActions';
 
-const ICONS_BY_KIND = {
-  repeating: 'autorenew',
-  oneTime: 'bell-outline',
-  warranty: 'shield-check-outline',
-} as const;
+function getIcon({ item, status }: CalendarEntry, isSnoozed: boolean): IconName {
+  if (isSnoozed) {
+    return 'alarm-snooze';
+  }
+  if (item.type === 'warranty') {
+    return status === 'expired' ? 'shield-off-outline' : 'shield-check-outline';
+  }
+  return item.kind === 'repeating' ? 'autorenew' : 'bell-outline';
+}
 
 interface ItemRowProps {
   summary: CalendarEntry;
@@ -42,7 +55,7 @@ export const ItemRow = memo(function MemoizedItemRow({
 
   const { item, color, status, isProjected = false } = summary;
   const name = getItemName(item);
-  const kind = item.type === 'warranty' ? item.type : item.kind;
+  const hasProgress = !isProjected && (item.type === 'warranty' || item.kind === 'repeating');
   const isDone = status === 'done';
   const canToggleDone = item.type === 'reminder' && !isProjected;
   const canSnooze = canToggleDone && !isDone;
@@ -67,9 +80,7 @@ export const ItemRow = memo(function MemoizedItemRow({
           onPress={() => actions.openDetail(item)}
           style={styles.content}
         >
-          {!isLargeText && (
-            <IconTile icon={isSnoozed ? 'alarm-snooze' : ICONS_BY_KIND[kind]} tone={color} />
-          )}
+          {!isLargeText && <IconTile icon={getIcon(summary, isSnoozed)} tone={color} />}
           <View style={[styles.texts, isLargeText && styles.withoutIcon]}>
             <AppText variant="bodyStrong" numberOfLines={maxLineCount}>
               {name}
@@ -80,7 +91,7 @@ export const ItemRow = memo(function MemoizedItemRow({
               </AppText>
               {details.map(detail => ` · ${detail}`)}
             </AppText>
-            {kind !== 'oneTime' && !isProjected && (
+            {hasProgress && (
               <View style={[styles.progress, !canToggleDone && !hasReceipt && styles.inset]}>
                 <ProgressBar
                   progress={getCycleProgress(summary, deviceTimeZone)}

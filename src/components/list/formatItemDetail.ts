@@ -4,6 +4,7 @@ import type { ItemSummary } from '../../domain/items/status';
 import type { Language } from '../../domain/settings/settings';
 import { formatNearDate } from '../../i18n/formatDate';
 import { formatSchedule } from '../../i18n/formatSchedule';
+import { getI18n } from '../../i18n/getI18n';
 
 /** Returns the text after a row's status: the store, the schedule, or the due date and time. */
 export function formatItemDetail(
@@ -22,5 +23,8 @@ export function formatItemDetail(
     return null;
   }
   const date = formatNearDate(dueDate, 'short', today, language);
-  return `${date}, ${deviceTimeZone.getTime(item.dueAt)}`;
+  return getI18n(language).t('common.shortDateTime', {
+    date,
+    time: deviceTimeZone.getTime(item.dueAt),
+  });
 }

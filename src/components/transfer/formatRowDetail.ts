@@ -16,7 +16,8 @@ function formatReminderSchedule(reminder: Reminder, language: Language): string 
     return formatSchedule(reminder, language);
   }
   const date = formatDate(deviceTimeZone.getDate(reminder.dueAt), 'shortYear', language);
-  return `${date}, ${deviceTimeZone.getTime(reminder.dueAt)}`;
+  const time = deviceTimeZone.getTime(reminder.dueAt);
+  return getI18n(language).t('common.shortDateTime', { date, time });
 }
 
 /** Returns the values that were read from a row, so that the user can check them. */

@@ -13,6 +13,7 @@ export const common = {
   clearField: 'Clear: {{label}}',
   chooseDate: 'Choose a date',
   chooseTime: 'Choose a time',
+  shortDateTime: '{{date}}, {{time}}',
   yesterday: 'Yesterday',
   today: 'Today',
   tomorrow: 'Tomorrow',

@@ -39,7 +39,7 @@ export const detail = {
   underWarranty: 'Under warranty',
   expired: 'Expired',
   expiresOn: 'Expires {{date}}',
-  coveredUntil: 'Covered until {{date}}',
+  endedOn: 'Ended {{date}}',
   dateAtTime: '{{date}} at {{time}}',
   repeats: 'Repeats',
   kind: 'Kind',

@@ -44,7 +44,7 @@ export const receipt = {
     noCamera: 'This phone has no camera to use. Choose a photo from the gallery instead.',
   },
   scan: {
-    hint: 'Serbian fiscal receipt? Aim at its QR code to read the date and total.',
+    hint: 'Aim at a Serbian receipt’s QR code to read its date and total.',
     title: 'QR code read',
   },
   viewer: {

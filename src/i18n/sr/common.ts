@@ -13,6 +13,7 @@ export const common = {
   clearField: 'Ukloni: {{label}}',
   chooseDate: 'Izaberite datum',
   chooseTime: 'Izaberite vreme',
+  shortDateTime: '{{date}} u {{time}}',
   yesterday: 'Juče',
   today: 'Danas',
   tomorrow: 'Sutra',

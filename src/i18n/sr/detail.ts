@@ -43,7 +43,7 @@ export const detail = {
   underWarranty: 'Pod garancijom',
   expired: 'Istekla',
   expiresOn: 'Važi do {{date}}',
-  coveredUntil: 'Važila do {{date}}',
+  endedOn: 'Važila do {{date}}',
   dateAtTime: '{{date}} u {{time}}',
   repeats: 'Ponavlja se',
   kind: 'Vrsta',

@@ -44,7 +44,7 @@ export const receipt = {
     noCamera: 'Na ovom telefonu nema dostupne kamere. Izaberite sliku iz galerije.',
   },
   scan: {
-    hint: 'Usmerite kameru na QR kôd da biste očitali datum i iznos.',
+    hint: 'Usmerite kameru na QR kôd da očitate datum i iznos.',
     title: 'QR kôd je očitan',
   },
   viewer: {
