@@ -1,7 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
+import { showToast } from './src/components/common';
 import { pendingOpDropped } from './src/store/sync/syncSlice';
 import { renderApp } from './tests/support/renderScreen';
 import { createTestDevice } from './tests/support/testDevice';
+import { pressButton } from './tests/support/userActions';
 
 describe('App', () => {
   it('hides the splash screen once the first screen has rendered', async () => {
@@ -10,6 +12,15 @@ describe('App', () => {
     await renderApp({ services: { device } });
 
     expect(device.hideSplashScreen).toHaveBeenCalled();
+  });
+
+  it('hides a toast when another screen opens', async () => {
+    await renderApp();
+    await act(async () => showToast('Reminder saved'));
+
+    await pressButton('Add');
+
+    expect(screen.queryByText('Reminder saved')).not.toBeOnTheScreen();
   });
 
   it('names the item of a dropped PendingOp in a toast', async () => {

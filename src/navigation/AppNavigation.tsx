@@ -3,8 +3,8 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { type ReactNode, useMemo, useState } from 'react';
-import { ToastHost } from '../components/common';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
+import { hideToast, ToastHost } from '../components/common';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
@@ -25,6 +25,7 @@ export function AppNavigation(): ReactNode {
   const { status } = useAppSelector(selectSession);
   const [routeName, setRouteName] = useState('');
   const [topRouteKey, setTopRouteKey] = useState<string>();
+  const routeCount = useRef(1);
   const canNavigate = status === 'signedIn' && routeName !== '';
   const linking = useMemo(() => createLinking(services, canNavigate), [services, canNavigate]);
   const navigationTheme = useMemo(
@@ -38,8 +39,14 @@ export function AppNavigation(): ReactNode {
   useShareIntake(navigationRef);
 
   function updateRoute(): void {
+    const routes = navigationRef.getRootState()?.routes ?? [];
+    // A toast such as "Reminder saved" would seem to be about the form that opens under it.
+    if (routes.length > routeCount.current) {
+      hideToast();
+    }
+    routeCount.current = routes.length;
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');
-    setTopRouteKey(navigationRef.getRootState()?.routes.at(-1)?.key);
+    setTopRouteKey(routes.at(-1)?.key);
   }
 
   if (status === 'restoring') {

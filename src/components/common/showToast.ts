@@ -15,3 +15,7 @@ export function showErrorToast(message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type: 'error', text1: message, visibilityTime: LONG_VISIBILITY_MS });
 }
+
+export function hideToast(): void {
+  Toast.hide();
+}

@@ -1,10 +1,9 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import Toast from 'react-native-toast-message';
 import { MAX_RECEIPT_MEGABYTES } from '../../domain/receipts/limits';
 import { useServices } from '../../hooks/useServices';
 import type { LabelledAction } from '../../types/labelledAction';
-import { Banner, showErrorToast } from '../common';
+import { Banner, hideToast, showErrorToast } from '../common';
 import type { ReceiptFailure } from './useReceiptDraft';
 
 const SAVE_FAILURES: ReceiptFailure[] = ['offline', 'notConfigured', 'uploadFailed'];
@@ -30,7 +29,7 @@ export function ReceiptFailureBanner({ failure, onRetry }: ReceiptFailureBannerP
       return undefined;
     }
     showErrorToast(t('receipt.notSaved'));
-    return () => Toast.hide();
+    return hideToast;
   }, [failure, t]);
 
   return (
