@@ -112,5 +112,5 @@ const styles = StyleSheet.create({
   locked: { pointerEvents: 'none' },
   switchButton: { marginRight: Spacing.sm + 2 },
   cancelButton: { flexGrow: 1 },
-  submitButton: { flexGrow: 5 },
+  submitButton: { flexGrow: 5, flexShrink: 1 },
 });

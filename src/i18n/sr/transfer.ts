@@ -23,9 +23,8 @@ export const transfer = {
     photoNote:
       'Slike se ne izvoze. Ako želite kopiju, podelite dokaz o kupovini iz same garancije.',
     progress: 'Fajl se priprema…',
-    offline:
-      'Nema interneta. Za JSON kopiju morate da se povežete, a CSV možete da izvezete odmah.',
-    failed: 'Fajl nije napravljen. Proverite internet i slobodan prostor, pa pokušajte ponovo.',
+    offline: 'Nema interneta, pa sada možete da izvezete samo CSV.',
+    failed: 'Izvoz nije uspeo. Proverite internet i slobodan prostor na telefonu.',
     empty: {
       title: 'Još nema šta da se izveze',
       message: 'Kada dodate podsetnik ili garanciju, ovde ćete moći da ih sačuvate u fajl.',
