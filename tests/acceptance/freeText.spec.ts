@@ -49,6 +49,8 @@ test('a Serbian text drafts a repeating reminder', async ({ page }) => {
   await page.getByRole('tab', { name: 'Settings' }).click();
   await page.getByRole('button', { name: /^Language/ }).click();
   await page.getByRole('radio', { name: 'Srpski' }).click();
+  // A browser's modal keeps the keyboard focus until it has faded out.
+  await expect(page.getByRole('radio', { name: 'Srpski' })).toBeHidden();
   await page.getByRole('tab', { name: 'Početna' }).click();
 
   await submitFirstText(page, 'filter za vodu na svakih 30 dana', serbian);

@@ -18,7 +18,7 @@ test('a one-month warranty from 31 January 2024 expires on 29 February', async (
   await clickButton(page, 'Save');
   await getButtonByTitle(page, 'Kettle').click();
 
-  await expect(page.getByText('Covered until 29 February 2024')).toBeVisible();
+  await expect(page.getByText('Ended 29 February 2024')).toBeVisible();
 });
 
 test('a quick reminder counts down in minutes on Home', async ({ page, t, openHome }) => {

@@ -42,7 +42,7 @@ test('shows the cached list after a relaunch in airplane mode', async ({ context
   await expect(page.getByText('Water filter')).toBeVisible();
   await expect(page.getByText('Washing machine')).toBeVisible();
   await expect(page.getByText('You’re offline.')).toBeVisible();
-  await expect(page.getByPlaceholder('Typing to add needs internet')).not.toBeEditable();
+  await expect(page.getByPlaceholder('Text entry needs internet')).not.toBeEditable();
 });
 
 test('keeps an offline Done across a relaunch', async ({ context, page }) => {
