@@ -10,6 +10,9 @@ function startsScheduleValue(tokens: Token[], token: Token | undefined): boolean
   if (token.number !== undefined) {
     return !hasTag(nextToken, 'measure', 'currency') && !isPlainWord(nextToken);
   }
+  if (hasTag(token, 'every') && nextToken?.number !== undefined) {
+    return startsScheduleValue(tokens, nextToken);
+  }
   const value = token.weekday ?? token.dayOffset ?? token.month ?? token.unit ?? token.frequency;
   return value !== undefined || hasTag(token, 'every', 'next', 'last');
 }

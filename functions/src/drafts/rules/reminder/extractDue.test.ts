@@ -50,6 +50,12 @@ describe('the due date', () => {
 });
 
 describe('the due time', () => {
+  it('of an undetermined day can be an hour that has passed today', async () => {
+    const { fields } = await parseWithRules('dentist Tuesday or Wednesday at 10');
+
+    expect(fields.dueTime).toBe('10:00');
+  });
+
   it.each([
     ['Check the oven in 15 minutes', '2027-03-10', '14:45'],
     ['laundry in 45m', '2027-03-10', '15:15'],

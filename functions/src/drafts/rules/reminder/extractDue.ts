@@ -116,9 +116,13 @@ export function extractDue(text: TokenizedText, now: DeviceTime): Due {
 
   const applyLeadTime = (dueAt: Moment): Due =>
     formatDateTime(dueAt.subtract(leadTime?.amount, leadTime?.unit));
+  if (time && statedDate && !date) {
+    // The day is undetermined, so the hours that have passed today do not make "at 10" 22:00.
+    const dueAt = parseCalendarDate(now.date).add(resolveTime(time, 0), 'minutes');
+    return { time: applyLeadTime(dueAt).time };
+  }
   if (time) {
-    const due = applyLeadTime(combineDateAndTime(date, time, now));
-    return statedDate && !date ? { time: due.time } : due;
+    return applyLeadTime(combineDateAndTime(date, time, now));
   }
   const day = statedDate
     ? date

@@ -9,6 +9,8 @@ describe('the interval', () => {
     ['evry 2 weks clean the aquarium', 14],
     ['oil change every 6 months or 5000 miles', 180],
     ['oil change every 6 months or at 5000 miles', 180],
+    ['change oil every 6 months or every 10000 km', 180],
+    ['servis svakih 6 meseci ili svakih 10000 km', 180],
     ['water plants every 3 days except the cactus', 3],
     ['filter za vodu na svakih 30 dana', 30],
     ['svaki treci dan zaliti orhideju', 3],
