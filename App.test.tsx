@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { showToast } from './src/components/common';
+import { showErrorToast, showToast } from './src/components/common';
 import { pendingOpDropped } from './src/store/sync/syncSlice';
 import { renderApp } from './tests/support/renderScreen';
 import { createTestDevice } from './tests/support/testDevice';
@@ -21,6 +21,15 @@ describe('App', () => {
     await pressButton('Add');
 
     expect(screen.queryByText('Reminder saved')).not.toBeOnTheScreen();
+  });
+
+  it('keeps an error toast when another screen opens', async () => {
+    await renderApp();
+    await act(async () => showErrorToast('Not saved'));
+
+    await pressButton('Add');
+
+    expect(screen.getByText('Not saved')).toBeOnTheScreen();
   });
 
   it('names the item of a dropped PendingOp in a toast', async () => {

@@ -4,7 +4,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { type ReactNode, useMemo, useRef, useState } from 'react';
-import { hideToast, ToastHost } from '../components/common';
+import { hideSuccessToast, ToastHost } from '../components/common';
 import { useAppSelector } from '../hooks/useAppSelector';
 import { useServices } from '../hooks/useServices';
 import { useTheme } from '../hooks/useTheme';
@@ -42,7 +42,7 @@ export function AppNavigation(): ReactNode {
     const routes = navigationRef.getRootState()?.routes ?? [];
     // A toast such as "Reminder saved" would seem to be about the form that opens under it.
     if (routes.length > routeCount.current) {
-      hideToast();
+      hideSuccessToast();
     }
     routeCount.current = routes.length;
     setRouteName(navigationRef.getCurrentRoute()?.name ?? '');

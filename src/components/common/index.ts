@@ -31,7 +31,7 @@ export { Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { Sheet } from './Sheet';
 export { SheetLayout } from './SheetLayout';
-export { hideToast, showErrorToast, showToast } from './showToast';
+export { hideSuccessToast, hideToast, showErrorToast, showToast } from './showToast';
 export { Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { TextField } from './TextField';
