@@ -68,7 +68,7 @@ test('one tap on Done moves the row down, and Undo moves it back', async ({ page
 });
 
 test('a double tap on Done leaves the next row overdue', async ({ page, openHome }) => {
-  await openHome({ items });
+  await openHome({ items: [...items, buildDueReminder('Tyres', 2)] });
   const { x, y } = await getCenter(page.getByRole('button', { name: 'Mark done: Filter' }));
   await page.clock.setFixedTime(Date.now());
 
@@ -78,10 +78,12 @@ test('a double tap on Done leaves the next row overdue', async ({ page, openHome
     .toEqual({ x, y });
   await page.mouse.click(x, y);
 
-  // The toast's animation needs a running clock.
-  await page.clock.setSystemTime(Date.now());
-  await page.getByRole('button', { name: 'Undo' }).click();
-  await expect.poll(() => getListLines(page)).toEqual(['Overdue · 2', 'Filter', 'Boiler']);
+  // Changes are saved in order, so the list shows any effect of the second tap before this one.
+  await page.clock.setSystemTime(Date.now() + 1000);
+  await page.getByRole('button', { name: 'Mark done: Tyres' }).click();
+  await expect
+    .poll(() => getListLines(page))
+    .toEqual(['Overdue · 1', 'Boiler', 'Later · 2', expect.any(String), expect.any(String)]);
 });
 
 test('the sort sheet orders the list by name', async ({ page, openHome }) => {
